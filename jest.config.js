@@ -1,0 +1,44 @@
+const preset = require('jest-expo/jest-preset');
+
+// These packages publish ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs/toolkit',
+  '@rapideditor',
+  'immer',
+  'react-redux',
+  'i18n-js',
+  'make-plural',
+  'flatbush',
+  'flatqueue',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['src', 'test', 'scripts', 'dev'].map((directory) => `<rootDir>/${directory}`),
+  testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['<rootDir>/test/release/'],
+  testTimeout: 60_000,
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // Metro resolves these packages to their source, where the Babel plugin compiles their worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
+};
