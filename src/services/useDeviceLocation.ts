@@ -13,8 +13,14 @@ export type DeviceLocationState =
   /** The device's location switch is off. */
   | { status: 'disabled' }
   | { status: 'failed' }
-  /** `fix` is null from the start of each watch, so that an outdated position is never current. */
-  | { status: 'watching'; isApproximate: boolean; fix: BuildingLocation | null };
+  | {
+      status: 'watching';
+      /** Changes on each restart. */
+      watchId: number;
+      isApproximate: boolean;
+      /** Null from the start of each watch, so that an outdated position is never current. */
+      fix: BuildingLocation | null;
+    };
 
 interface DeviceLocationOptions {
   /** While false, the hook calls no location API and keeps its last state. */
@@ -37,7 +43,7 @@ export function useDeviceLocation({
 }: DeviceLocationOptions): DeviceLocation {
   const { location } = useServices();
   const [state, setState] = useState<DeviceLocationState>({ status: 'checking' });
-  const [restartCount, restart] = useReducer((count: number) => count + 1, 0);
+  const [watchId, restart] = useReducer((id: number) => id + 1, 0);
   const hasRequestedPermission = useRef(false);
   const setFailed = useCallback(() => setState({ status: 'failed' }), []);
 
@@ -74,9 +80,9 @@ export function useDeviceLocation({
       if (permission.status !== 'granted') return updateState(permission);
 
       const { isApproximate } = permission;
-      updateState({ status: 'watching', isApproximate, fix: null });
+      updateState({ status: 'watching', watchId, isApproximate, fix: null });
       stopWatch = await location.watchPosition(
-        (fix) => updateState({ status: 'watching', isApproximate, fix }),
+        (fix) => updateState({ status: 'watching', watchId, isApproximate, fix }),
         () => updateState({ status: 'failed' }),
       );
       if (isCancelled) stopWatch();
@@ -87,7 +93,7 @@ export function useDeviceLocation({
       isCancelled = true;
       stopWatch?.();
     };
-  }, [isActive, shouldRequestPermission, location, restartCount]);
+  }, [isActive, shouldRequestPermission, location, watchId]);
 
   const requestPermission = useCallback(() => {
     hasRequestedPermission.current = true;
