@@ -1,0 +1,57 @@
+import { mergeRecords } from './buildingRecord';
+import { type EncodedRecord, encodeRecord, type VerifiedRecord } from './recordCodec';
+import type { RecordTable } from './recordTable';
+
+export interface RestoreSummary {
+  addedBuildingCount: number;
+  /** Saved buildings that gain assessments. */
+  updatedBuildingCount: number;
+  unchangedBuildingCount: number;
+  /** Buildings left out because the saved record with their id is unreadable. */
+  blockedBuildingCount: number;
+  addedAssessmentCount: number;
+}
+
+interface RestorePlan {
+  summary: RestoreSummary;
+  changedRecords: EncodedRecord[];
+}
+
+/** Works out the writes that merge `incomingRecords`, whose ids are distinct, into `table`. */
+export async function planRestore(
+  table: RecordTable,
+  incomingRecords: readonly VerifiedRecord[],
+): Promise<RestorePlan> {
+  const unmatchedById = new Map(incomingRecords.map((incoming) => [incoming.record.id, incoming]));
+  const changedRecords: EncodedRecord[] = [];
+  const summary: RestoreSummary = {
+    addedBuildingCount: 0,
+    updatedBuildingCount: 0,
+    unchangedBuildingCount: 0,
+    blockedBuildingCount: 0,
+    addedAssessmentCount: 0,
+  };
+
+  const unreadableIds = await table.scan(({ record: local }) => {
+    const incoming = unmatchedById.get(local.id);
+    if (!incoming) return;
+    unmatchedById.delete(local.id);
+    const merged = mergeRecords(local, incoming.record);
+    const addedCount = merged.assessments.length - local.assessments.length;
+    if (addedCount === 0) {
+      summary.unchangedBuildingCount += 1;
+      return;
+    }
+    summary.updatedBuildingCount += 1;
+    summary.addedAssessmentCount += addedCount;
+    changedRecords.push(encodeRecord(merged));
+  });
+
+  summary.blockedBuildingCount = unreadableIds.filter((id) => unmatchedById.delete(id)).length;
+  for (const { encoded } of unmatchedById.values()) {
+    summary.addedBuildingCount += 1;
+    summary.addedAssessmentCount += encoded.assessmentCount;
+    changedRecords.push(encoded);
+  }
+  return { summary, changedRecords };
+}
