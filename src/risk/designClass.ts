@@ -25,9 +25,11 @@ const DESIGN_CLASSES = [
 export function getSiteCoefficient(ss475: number, soilClass: SoilClass): number {
   const row = SITE_COEFFICIENTS[soilClass];
   const position = Math.min(Math.max(ss475 / SS_COLUMN_STEP_G - 1, 0), row.length - 1);
-  const lower = row[Math.floor(position)];
-  const upper = row[Math.ceil(position)];
-  return lower + (upper - lower) * (position % 1);
+  // Only the two columns beside `position` get a weight above 0.
+  return row.reduce(
+    (sum, coefficient, column) => sum + coefficient * Math.max(0, 1 - Math.abs(column - position)),
+    0,
+  );
 }
 
 export function getDesignClass(ss475: number, soilClass: SoilClass): DesignClass {

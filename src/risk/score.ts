@@ -51,12 +51,9 @@ export function getBand(score: number): RiskBand {
 }
 
 /** Splits the score into two whole numbers that add up to it. */
-export function splitScore(factors: FactorResult[]): {
-  sitePoints: number;
-  buildingPoints: number;
-} {
+export function splitScore(factors: FactorResult[]): Record<'SITE' | 'BUILDING', number> {
   const sitePoints = sumPoints(factors, (key) => SITE_FACTOR_KEYS.includes(key));
-  return { sitePoints, buildingPoints: computeScore(factors) - sitePoints };
+  return { SITE: sitePoints, BUILDING: computeScore(factors) - sitePoints };
 }
 
 /** The lowest and highest score over all soil classes, with the other factors unchanged. */
