@@ -17,11 +17,11 @@ export interface MapTrace {
 
 export interface BuildingPin {
   id: string;
+  name: string;
   coordinates: Coordinates;
   score: number;
   band: RiskBand;
   referralLevel: ReferralLevel | null;
-  accessibilityLabel: string;
 }
 
 export interface MapRing {
@@ -33,6 +33,7 @@ export interface MapRing {
 /** Everything that is drawn over the base map. */
 export interface MapOverlays {
   traces?: MapTrace[];
+  /** Where pins overlap, only the first is drawn. */
   buildingPins?: BuildingPin[];
   rings?: MapRing[];
   /** A dashed line, such as from a building to the closest point of a trace. */
@@ -40,4 +41,21 @@ export interface MapOverlays {
   /** The device's position, with its accuracy circle when `accuracyM` is known. */
   devicePosition?: Coordinates & { accuracyM: number | null };
   droppedPin?: Coordinates;
+}
+
+/** In layout points from the top left corner, whatever the layout direction. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Heights of the cards that cover the map. */
+export interface MapPadding {
+  top: number;
+  bottom: number;
 }
