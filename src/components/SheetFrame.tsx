@@ -2,9 +2,8 @@ import GorhomBottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -17,6 +16,7 @@ import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useBackHandler } from './useBackHandler';
 
 export const SHEET_PADDING = 20;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -52,16 +52,7 @@ export function SheetFrame({
   const dismiss = useCallback((): void => {
     if (isDismissible) onClose();
   }, [isDismissible, onClose]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dismiss();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [dismiss]),
-  );
+  useBackHandler(dismiss);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps): ReactElement => (

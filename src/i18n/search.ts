@@ -22,3 +22,19 @@ export function normalizeSearchText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns a search over `items` that matches every word of its query, in any order. */
+export function createSearch<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): (query: string) => readonly Item[] {
+  // Normalised at the first query and not before, because most lists are never searched.
+  let texts: string[] | undefined;
+  return (query) => {
+    const normalizedQuery = normalizeSearchText(query);
+    if (normalizedQuery === '') return items;
+    const words = normalizedQuery.split(' ');
+    const itemTexts = (texts ??= items.map((item) => normalizeSearchText(getText(item))));
+    return items.filter((_item, index) => words.every((word) => itemTexts[index]?.includes(word)));
+  };
+}

@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { DatasetName } from '../datasets/types';
 import type { Coordinates } from '../geo/types';
-import type { MapCamera, MapOverlays } from '../graphics/map/types';
+import type { MapCamera, MapOverlays, MapPadding } from '../graphics/map/types';
 import type { BuildingLocation } from '../risk/building';
 
 export type Unsubscribe = () => void;
@@ -30,8 +30,10 @@ export interface MapSurfaceProps {
   camera: MapCamera;
   overlays: MapOverlays;
   /** Heights of the cards that cover the map; `camera` is fitted to the area between them. */
-  padding?: { top: number; bottom: number };
+  padding?: MapPadding;
   isInteractive: boolean;
+  /** Reports the view after a gesture. The map stays in position when this camera is passed back. */
+  onCameraChange?: (camera: MapCamera) => void;
   onLongPress?: (coordinates: Coordinates) => void;
   onTracePress?: (traceId: string) => void;
   onBuildingPress?: (buildingId: string) => void;

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BottomSheet } from './BottomSheet';
+import { OptionRow } from './OptionRow';
+import type { SheetProps } from './SheetFrame';
+import { Text } from './Text';
+
+interface ChoiceSheetProps<Value> extends SheetProps {
+  description?: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A sheet of radio options that closes when one is chosen. */
+export function ChoiceSheet<Value extends string | boolean>({
+  description,
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: ChoiceSheetProps<Value>): ReactElement {
+  return (
+    <BottomSheet {...sheetProps}>
+      {description !== undefined && <Text isSecondary>{description}</Text>}
+      <View role="radiogroup" aria-label={sheetProps.title}>
+        {options.map((option) => (
+          <OptionRow
+            key={String(option.value)}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => {
+              sheetProps.onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { RADII } from '../theme/layout';
+import { useColors } from '../theme/useColors';
+import { SkylineIllustration } from './SkylineIllustration';
+
+const ENTER_ANIMATION = FadeInDown.duration(400);
+
+/** The welcome illustration, which grows into the space that the text around it leaves. */
+export function SkylineCard(): ReactElement {
+  const colors = useColors();
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  return (
+    <Animated.View
+      entering={ENTER_ANIMATION}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+      style={[styles.card, { backgroundColor: colors.tones.PRIMARY.tint }]}
+    >
+      {size && <SkylineIllustration {...size} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, height: 170, maxHeight: 340, borderRadius: RADII.hero, overflow: 'hidden' },
+});

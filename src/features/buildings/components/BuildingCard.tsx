@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { BuildingThumbnail } from '../../../components/BuildingThumbnail';
+import { ReferralMark } from '../../../components/ReferralMark';
+import { RiskBadge } from '../../../components/RiskBadge';
+import { SelectionMark } from '../../../components/SelectionMark';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useIsNarrow } from '../../../components/useIsNarrow';
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import type { BuildingSummary } from '../../../store/buildings';
+import { useColors } from '../../../theme/useColors';
+
+export const BUILDING_CARD_RADIUS = 20;
+export const THUMBNAIL_SIZE = 64;
+
+interface BuildingCardProps extends AccessibilityProps {
+  summary: BuildingSummary;
+  /** Given only while buildings are being chosen, when the card is a checkbox. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function BuildingCard({
+  summary: { building, latestAssessment },
+  isSelected,
+  isDisabled = false,
+  ...touchableProps
+}: BuildingCardProps): ReactElement {
+  const { t, formatDate, getCountryName } = useTranslator();
+  const colors = useColors();
+  const isNarrow = useIsNarrow();
+  const { score, band, referral, createdAt } = latestAssessment;
+  const floors = t('common.floorCount', { count: building.floors });
+  const date = formatDate(createdAt);
+  const spokenParts = [
+    building.name,
+    t('common.scoreSummary', { score, band: t(`terms.band.${band}`) }),
+    referral && t(`terms.referral.${referral.level}`),
+    date,
+  ];
+
+  return (
+    <Touchable
+      {...touchableProps}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: isSelected ? colors.primary : colors.card },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {isSelected !== undefined && <SelectionMark role="checkbox" isSelected={isSelected} />}
+      {!isNarrow && <BuildingThumbnail building={building} size={THUMBNAIL_SIZE} />}
+      <View style={styles.details}>
+        <Text variant="rowTitle" numberOfLines={isNarrow ? 4 : 2}>
+          {building.name}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {floors} · {building.constructionYear}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {getCountryName(building.countryCode)} · {date}
+        </Text>
+        {referral && (
+          <View style={styles.referral}>
+            <ReferralMark level={referral.level} />
+          </View>
+        )}
+      </View>
+      <RiskBadge score={score} band={band} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    borderWidth: 2,
+    borderRadius: BUILDING_CARD_RADIUS,
+  },
+  disabled: { opacity: 0.55 },
+  details: { flex: 1 },
+  referral: { marginTop: 6 },
+});
