@@ -9,30 +9,43 @@ export function buildAnswerRows(input: BuildingInput, translator: Translator): A
   const formatChecklist = (labels: string[]): string =>
     labels.length === 0 ? t('report.value.noneReported') : formatList(labels);
 
-  const rows = [
-    { label: t('report.answers.country'), value: getCountryName(input.countryCode) },
-    { label: t('report.answers.coordinates'), value: formatCoordinates(input) },
+  const rows: Omit<AnswerRow, 'isAssumed'>[] = [
     {
+      key: 'countryCode',
+      label: t('report.answers.country'),
+      value: getCountryName(input.countryCode),
+    },
+    { key: 'coordinates', label: t('report.answers.coordinates'), value: formatCoordinates(input) },
+    {
+      key: 'accuracyM',
       label: t('report.answers.accuracy'),
       value: input.accuracyM === null ? '' : formatShortDistance(input.accuracyM),
     },
-    { label: t('report.answers.year'), value: String(input.constructionYear) },
-    { label: t('terms.factor.FLOORS'), value: formatNumber(input.floors) },
     {
-      label: t('terms.factor.SOIL'),
-      value: formatSoilClass(input, translator),
-      isAssumed: input.isSoilAssumed,
+      key: 'constructionYear',
+      label: t('report.answers.year'),
+      value: String(input.constructionYear),
     },
-    { label: t('terms.factor.STRUCTURE'), value: t(`terms.structure.${input.structureType}`) },
+    { key: 'floors', label: t('terms.factor.FLOORS'), value: formatNumber(input.floors) },
+    { key: 'soilClass', label: t('terms.factor.SOIL'), value: formatSoilClass(input, translator) },
     {
+      key: 'structureType',
+      label: t('terms.factor.STRUCTURE'),
+      value: t(`terms.structure.${input.structureType}`),
+    },
+    {
+      key: 'irregularities',
       label: t('report.answers.irregularities'),
       value: formatChecklist(input.irregularities.map((key) => t(`terms.irregularity.${key}`))),
     },
     {
+      key: 'warningSigns',
       label: t('report.answers.warningSigns'),
       value: formatChecklist(input.warningSigns.map((key) => t(`terms.warningSign.${key}`))),
     },
-    { label: t('report.answers.notes'), value: input.notes },
+    { key: 'notes', label: t('report.answers.notes'), value: input.notes },
   ];
-  return rows.filter(({ value }) => value !== '').map((row) => ({ isAssumed: false, ...row }));
+  return rows
+    .filter(({ value }) => value !== '')
+    .map((row) => ({ ...row, isAssumed: row.key === 'soilClass' && input.isSoilAssumed }));
 }

@@ -5,6 +5,7 @@ import type {
   RiskBand,
   SiteNotice,
 } from '../risk/assessment';
+import type { BuildingInput } from '../risk/building';
 import type { RecommendationKey } from '../risk/recommendationCatalog';
 import type { CodeLevel } from '../risk/site';
 import type { Tone } from '../theme/colors';
@@ -138,6 +139,7 @@ export interface ZoneSection {
 }
 
 export interface AnswerRow extends LabelledValue {
+  key: keyof BuildingInput | 'coordinates';
   /** The app chose the value, and `value` says so. */
   isAssumed: boolean;
 }

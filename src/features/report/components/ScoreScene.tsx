@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BuildingDiagram } from '../../../components/BuildingDiagram';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { SCENE_GROUND_RATIO } from '../../../graphics/buildingDrawing';
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import type { ScoreSection } from '../../../reporting/reportTypes';
+import type { BuildingInput } from '../../../risk/building';
+import { MAX_SCORE } from '../../../risk/scoringTables';
+import { useColors } from '../../../theme/useColors';
+
+const SCENE_HEIGHT = 184;
+
+interface ScoreSceneProps {
+  score: ScoreSection;
+  input: BuildingInput;
+}
+
+/** The score beside the user's building. Large text makes the sky taller, not the drawing. */
+export function ScoreScene({ score, input }: ScoreSceneProps): ReactElement {
+  const { t, formatList, formatNumber } = useTranslator();
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const { floors, structureType, irregularities, soilClass } = input;
+  const features = [
+    t(`terms.structure.${structureType}`),
+    t('common.floorCount', { count: floors }),
+    ...irregularities.map((irregularity) => t(`terms.irregularity.${irregularity}`)),
+  ];
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.scene, { backgroundColor: colors.tones.PRIMARY.tint }]}
+    >
+      {width > 0 && (
+        <View style={styles.diagram}>
+          <BuildingDiagram
+            variant="scene"
+            floors={floors}
+            structureType={structureType}
+            irregularities={irregularities}
+            soilClass={soilClass}
+            width={width}
+            height={SCENE_HEIGHT}
+            accessibilityLabel={t('report.score.drawing', { features: formatList(features) })}
+          />
+        </View>
+      )}
+      <View style={styles.text}>
+        <Text variant="label" role="heading" maxFontSizeMultiplier={1.4}>
+          {score.title}
+        </Text>
+        {/* The score bar below speaks the same score and band. */}
+        <View aria-hidden>
+          <View style={styles.numerals}>
+            <Text variant="score">{score.valueText}</Text>
+            <Text variant="cardTitle" weight="400" isSecondary maxFontSizeMultiplier={1.2}>
+              /{formatNumber(MAX_SCORE)}
+            </Text>
+          </View>
+          <Pill label={score.bandLabel} tone={score.band} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { minHeight: SCENE_HEIGHT, paddingBottom: SCENE_HEIGHT * SCENE_GROUND_RATIO + 12 },
+  diagram: { position: 'absolute', bottom: 0, start: 0 },
+  text: { width: '54%', paddingStart: 20, paddingTop: 20 },
+  numerals: { flexDirection: 'row', alignItems: 'baseline', gap: 4, marginBottom: 4 },
+});
