@@ -1,0 +1,78 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ListSheet } from '../../../components/ListSheet';
+import { OptionRow } from '../../../components/OptionRow';
+import { SearchField } from '../../../components/SearchField';
+import { Text } from '../../../components/Text';
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { listCountries, searchCountries } from '../countrySearch';
+
+interface CountrySheetProps {
+  selectedCode: string | null;
+  /** Listed first, most likely first. */
+  candidateCodes: string[];
+  onSelect: (countryCode: string) => void;
+  onClose: () => void;
+}
+
+export function CountrySheet({
+  selectedCode,
+  candidateCodes,
+  onSelect,
+  onClose,
+}: CountrySheetProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const [query, setQuery] = useState('');
+  const countries = useMemo(
+    () => listCountries(candidateCodes, translator),
+    [candidateCodes, translator],
+  );
+
+  return (
+    <ListSheet
+      isVisible
+      title={t('form.country.label')}
+      onClose={onClose}
+      header={<CountrySearchField onQueryChange={setQuery} />}
+      items={searchCountries(countries, query)}
+      getKey={({ code }) => code}
+      renderItem={({ code, name }) => (
+        <OptionRow
+          label={name}
+          description={candidateCodes.includes(code) ? t('form.country.likely') : undefined}
+          isSelected={code === selectedCode}
+          onPress={() => onSelect(code)}
+        />
+      )}
+      emptyState={
+        <Text isSecondary isCentered style={styles.emptyText}>
+          {t('form.country.noMatch')}
+        </Text>
+      }
+    />
+  );
+}
+
+/** Holds the text inside the sheet's portal: a value passed in arrives late and moves the caret. */
+function CountrySearchField({
+  onQueryChange,
+}: {
+  onQueryChange: (query: string) => void;
+}): ReactElement {
+  const { t } = useTranslator();
+  const [text, setText] = useState('');
+  return (
+    <SearchField
+      label={t('form.country.search')}
+      value={text}
+      onChangeText={(newText) => {
+        setText(newText);
+        onQueryChange(newText);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ emptyText: { paddingVertical: 32 } });

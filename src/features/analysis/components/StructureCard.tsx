@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { SelectionMark } from '../../../components/SelectionMark';
+import { StructureDiagram } from '../../../components/StructureDiagram';
+import { Text } from '../../../components/Text';
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { STRUCTURE_TYPES } from '../../../risk/building';
+import { useBuildingField } from '../hooks/useBuildingField';
+import { OptionTile } from './OptionTile';
+import { QuestionCard, type SectionProps } from './QuestionCard';
+import { SelectionHint } from './SelectionHint';
+import { StructureHelpSheet } from './StructureHelpSheet';
+
+/** The window width that one letter of the longest word needs when there are three columns. */
+const WINDOW_WIDTH_PER_LETTER = 28;
+
+/** Uses two columns where a third would break a word, as in German or with large text. */
+function useColumnCount(labels: string[]): 2 | 3 {
+  const { width, fontScale } = useWindowDimensions();
+  const letterCounts = labels.flatMap((label) => label.split(/[ -]/)).map((word) => word.length);
+  return Math.max(...letterCounts) * WINDOW_WIDTH_PER_LETTER * fontScale <= width ? 3 : 2;
+}
+
+export function StructureCard({ ref }: SectionProps): ReactElement {
+  const { t } = useTranslator();
+  const { value, setValue, errorMessage } = useBuildingField('structureType');
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const columnCount = useColumnCount(STRUCTURE_TYPES.map((type) => t(`terms.structure.${type}`)));
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` as const }];
+  const title = t('terms.factor.STRUCTURE');
+
+  return (
+    <QuestionCard
+      ref={ref}
+      title={title}
+      question={t('form.structure.question')}
+      errorMessage={errorMessage}
+      onHelpPress={() => setIsHelpVisible(true)}
+    >
+      <View role="radiogroup" aria-label={title} style={styles.grid}>
+        {STRUCTURE_TYPES.map((structureType) => (
+          <View key={structureType} style={cellStyle}>
+            <OptionTile
+              label={t(`terms.structure.${structureType}`)}
+              hint={t(`form.structure.hints.${structureType}`)}
+              isSelected={value === structureType}
+              onPress={() => setValue(structureType)}
+              style={styles.tile}
+            >
+              <StructureDiagram structureType={structureType} width={80} height={72} />
+              <Text variant="caption" weight="500" isCentered>
+                {t(`terms.structure.${structureType}`)}
+              </Text>
+              <View style={styles.mark}>
+                <SelectionMark role="radio" isSelected={value === structureType} />
+              </View>
+            </OptionTile>
+          </View>
+        ))}
+        <View style={[cellStyle, styles.fill]}>
+          <Button
+            variant="tonal"
+            label={t('form.structure.unsure')}
+            onPress={() => setIsHelpVisible(true)}
+            style={styles.fill}
+          />
+        </View>
+      </View>
+      {value !== null && (
+        <SelectionHint
+          title={t(`terms.structure.${value}`)}
+          text={t(`form.structure.hints.${value}`)}
+        />
+      )}
+      <StructureHelpSheet
+        isVisible={isHelpVisible}
+        selectedType={value}
+        onSelect={(structureType) => {
+          setValue(structureType);
+          setIsHelpVisible(false);
+        }}
+        onClose={() => setIsHelpVisible(false)}
+      />
+    </QuestionCard>
+  );
+}
+
+const CELL_PADDING = 4;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  fill: { flexGrow: 1 },
+  tile: { flexGrow: 1, gap: 4, paddingHorizontal: 3, paddingTop: 14, paddingBottom: 8 },
+  mark: { position: 'absolute', top: 3, end: 3 },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import type { MapCamera } from '../../../graphics/map/types';
+import { WORLD_CAMERA } from '../../../graphics/map/viewport';
+import type { BuildingLocation } from '../../../risk/building';
+import { isAccurate } from '../locateStatus';
+
+const STREET_RADIUS_KM = 0.1;
+/** The view's radius as a multiple of the accuracy radius. */
+const ACCURACY_MARGIN = 2.5;
+
+interface LocateCamera {
+  camera: MapCamera;
+  centerOn: (location: BuildingLocation) => void;
+  /** Centres the map on the next fix, as if it were the first. */
+  followFix: () => void;
+}
+
+function createCamera({ lat, lon, accuracyM }: BuildingLocation): MapCamera {
+  const radiusKm = Math.max(STREET_RADIUS_KM, ((accuracyM ?? 0) / 1000) * ACCURACY_MARGIN);
+  return { center: { lat, lon }, radiusKm };
+}
+
+/**
+ * Centres the map on the first fix and on the first accurate one. Following every fix would undo
+ * the panning of a user who is about to drop a pin.
+ */
+export function useLocateCamera(
+  initialLocation: BuildingLocation | undefined,
+  fix: BuildingLocation | undefined,
+): LocateCamera {
+  const [camera, setCamera] = useState(() =>
+    initialLocation ? createCamera(initialLocation) : WORLD_CAMERA,
+  );
+  const [centeredFix, setCenteredFix] = useState<BuildingLocation | null>(null);
+
+  if (fix && (!centeredFix || (isAccurate(fix) && !isAccurate(centeredFix)))) {
+    setCenteredFix(fix);
+    setCamera(createCamera(fix));
+  }
+
+  return {
+    camera,
+    centerOn: (location) => setCamera(createCamera(location)),
+    followFix: () => setCenteredFix(null),
+  };
+}
