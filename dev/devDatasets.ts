@@ -1,0 +1,13 @@
+import type { DatasetBundle } from '../src/platform/datasetAssets';
+
+// `npm run dev` writes these files from the real sources or, without them, from sampleData/.
+export const DEV_DATASETS: DatasetBundle = {
+  version: require('./assets/data/manifest.json').version,
+  assetIds: {
+    faults: require('./assets/data/faults.bin'),
+    hazard: require('./assets/data/hazard.bin'),
+    earthquakes: require('./assets/data/earthquakes.bin'),
+    land: require('./assets/data/land.bin'),
+    disputed: require('./assets/data/disputed.bin'),
+  },
+};

@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('bin');
+// The app's source and node_modules are in the parent directory.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
