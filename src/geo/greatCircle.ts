@@ -1,7 +1,7 @@
 import { unwrapLongitude } from './mercator';
 import type { Position } from './types';
+import { RADIANS_PER_DEGREE } from './wgs84';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Up to this span, a straight projected segment stays within about 10 m of its great circle. */
 const MAX_SEGMENT_DEGREES = 0.2;
 

@@ -1,7 +1,7 @@
+import { EQUATORIAL_RADIUS_KM, RADIANS_PER_DEGREE } from './wgs84';
+
 /** The latitude at which the Web Mercator world is as high as it is wide. */
 const MAX_LATITUDE = 85.0511;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const EQUATOR_KM_PER_DEGREE = 111.3195;
 
 function clampLatitude(lat: number): number {
   return Math.min(MAX_LATITUDE, Math.max(-MAX_LATITUDE, lat));
@@ -18,7 +18,9 @@ export function unprojectLatitude(northing: number): number {
 
 /** Returns the ground length of one projected degree at `lat`, which is the same on both axes. */
 export function getKmPerDegree(lat: number): number {
-  return EQUATOR_KM_PER_DEGREE * Math.cos(clampLatitude(lat) * RADIANS_PER_DEGREE);
+  return (
+    EQUATORIAL_RADIUS_KM * RADIANS_PER_DEGREE * Math.cos(clampLatitude(lat) * RADIANS_PER_DEGREE)
+  );
 }
 
 /** Shifts `lon` by whole turns to within 180° of `referenceLon`. */

@@ -31,7 +31,7 @@ export function FaultMiniMap({ assessment, onPress }: FaultMiniMapProps): ReactE
         overlays={overlays}
         padding={PADDING}
         isInteractive={false}
-        accessibilityLabel={translator.t('map.description', { name: assessment.input.name })}
+        accessibilityLabel={translator.t('map.description')}
       />
       <Touchable aria-label={translator.t('map.openMap')} onPress={onPress} style={styles.button}>
         {null}

@@ -12,7 +12,7 @@ interface MapButtonProps {
   onPress: () => void;
 }
 
-export const MAP_BUTTON_SIZE = 48;
+const MAP_BUTTON_SIZE = 48;
 
 export function MapButton(props: MapButtonProps): ReactElement {
   const colors = useColors();

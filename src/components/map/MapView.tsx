@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { MapCamera } from '../../graphics/map/types';
 import { zoomCamera } from '../../graphics/map/viewport';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { MapSurfaceProps } from '../../services/types';
@@ -11,7 +12,7 @@ import { MapNotice } from './MapNotice';
 import { SvgMap } from './SvgMap';
 import { useTileMapStatus } from './useTileMapStatus';
 
-interface MapViewProps extends Omit<MapSurfaceProps, 'onCameraChange'> {
+interface MapViewProps extends MapSurfaceProps {
   accessibilityLabel: string;
 }
 
@@ -33,9 +34,14 @@ export function MapView({ accessibilityLabel, ...props }: MapViewProps): ReactEl
     setCamera(props.camera);
   }
 
+  function moveCamera(movedCamera: MapCamera): void {
+    setCamera(movedCamera);
+    props.onCameraChange?.(movedCamera);
+  }
+
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
-  const surfaceProps = { ...props, camera, padding, onCameraChange: setCamera };
+  const surfaceProps = { ...props, camera, padding, onCameraChange: moveCamera };
 
   return (
     <View style={[styles.container, { backgroundColor: colors.map.land }]}>
@@ -58,12 +64,12 @@ export function MapView({ accessibilityLabel, ...props }: MapViewProps): ReactEl
           <MapButton
             icon="plus"
             label={t('map.zoomIn')}
-            onPress={() => setCamera(zoomCamera(camera, ZOOM_FACTOR))}
+            onPress={() => moveCamera(zoomCamera(camera, ZOOM_FACTOR))}
           />
           <MapButton
             icon="minus"
             label={t('map.zoomOut')}
-            onPress={() => setCamera(zoomCamera(camera, 1 / ZOOM_FACTOR))}
+            onPress={() => moveCamera(zoomCamera(camera, 1 / ZOOM_FACTOR))}
           />
         </View>
       )}

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import type { Services } from '../../services/types';
 import { useIsOnline } from '../../services/useIsOnline';
+import { useTimeout } from '../../services/useTimeout';
 
 export const TILE_TIMEOUT_MS = 8000;
 
@@ -20,18 +21,12 @@ interface TileMapStatus {
 export function useTileMapStatus(): TileMapStatus {
   const { TileMap } = useServices();
   const isOffline = useIsOnline() === false;
-  const [tileStatus, setTileStatus] = useState<'loading' | 'loaded' | 'timeout'>('loading');
-  const onTilesLoaded = useCallback(() => setTileStatus('loaded'), []);
-  if (isOffline && tileStatus !== 'loading') setTileStatus('loading');
-
-  const isLoading = TileMap !== null && !isOffline && tileStatus === 'loading';
-  useEffect(() => {
-    if (!isLoading) return;
-    const timer = setTimeout(() => setTileStatus('timeout'), TILE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isLoading]);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const onTilesLoaded = useCallback(() => setIsLoaded(true), []);
+  if (isOffline && isLoaded) setIsLoaded(false);
+  const hasTimedOut = useTimeout(isOffline || isLoaded ? null : TileMap, TILE_TIMEOUT_MS);
 
   if (isOffline) return { TileMap: null, fallbackReason: 'offline', onTilesLoaded };
   if (!TileMap) return { TileMap, fallbackReason: 'unavailable', onTilesLoaded };
-  return { TileMap, fallbackReason: tileStatus === 'timeout' ? 'timeout' : null, onTilesLoaded };
+  return { TileMap, fallbackReason: hasTimedOut ? 'timeout' : null, onTilesLoaded };
 }

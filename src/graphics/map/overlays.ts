@@ -16,7 +16,7 @@ export interface AssessmentMap {
 }
 
 /** The last two steps of the fault sub-score, then the range of the nearby faults. */
-const RING_RADII_KM = [30, 60, NEARBY_FAULT_RADIUS_KM];
+export const RING_RADII_KM = [30, 60, NEARBY_FAULT_RADIUS_KM];
 const MIN_FRAME_RADIUS_KM = 4;
 /** Leaves room for the pin above the building and for a label on the outer ring. */
 const FRAME_MARGIN_RATIO = 1.12;

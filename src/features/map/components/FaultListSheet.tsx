@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListSheet } from '../../../components/ListSheet';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { Coordinates } from '../../../geo/types';
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { type NearbyFault, SLIP_FAMILY_BY_TYPE } from '../../../risk/site';
+import { RADII } from '../../../theme/layout';
+import { useColors } from '../../../theme/useColors';
+import { describeFault } from '../faultText';
+import { TraceSwatch } from './TraceSwatch';
+
+interface FaultListSheetProps {
+  faults: NearbyFault[];
+  origin: Coordinates;
+  selectedFaultId: string | undefined;
+  onSelect: (fault: NearbyFault) => void;
+  onClose: () => void;
+}
+
+/** Everything that tapping the traces would show, for use without the map. */
+export function FaultListSheet({
+  faults,
+  origin,
+  selectedFaultId,
+  onSelect,
+  onClose,
+}: FaultListSheetProps): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <ListSheet
+      isVisible
+      title={t('map.list.title')}
+      onClose={onClose}
+      items={faults}
+      getKey={(fault) => fault.id}
+      renderItem={(fault) => (
+        <FaultRow
+          fault={fault}
+          origin={origin}
+          isSelected={fault.id === selectedFaultId}
+          onPress={() => onSelect(fault)}
+        />
+      )}
+    />
+  );
+}
+
+interface FaultRowProps {
+  fault: NearbyFault;
+  origin: Coordinates;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function FaultRow({ fault, origin, isSelected, onPress }: FaultRowProps): ReactElement {
+  const colors = useColors();
+  const text = describeFault(fault, origin, useTranslator());
+  const facts = [text.name, text.distance, text.direction, text.slipType, text.slipRate];
+  return (
+    <Touchable
+      aria-label={facts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      accessibilityHint={text.movement}
+      onPress={onPress}
+      style={[styles.row, isSelected && { backgroundColor: colors.tones.PRIMARY.tint }]}
+    >
+      <TraceSwatch family={SLIP_FAMILY_BY_TYPE[fault.slipType]} />
+      <View style={styles.identity}>
+        <Text variant="rowTitle" weight="500">
+          {text.name}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {[text.slipType, text.slipRate].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.position}>
+        <Text variant="rowTitle">{text.distance}</Text>
+        <Text variant="caption" isSecondary>
+          {text.direction}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    borderRadius: RADII.control,
+  },
+  identity: { flex: 1 },
+  position: { maxWidth: '40%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,69 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { FaultDataset } from '../../../datasets/types';
+import type { Coordinates } from '../../../geo/types';
+import { frameFault, frameRegion } from '../../../graphics/map/overlays';
+import type { MapCamera } from '../../../graphics/map/types';
+import { WORLD_CAMERA } from '../../../graphics/map/viewport';
+import { NEARBY_FAULT_RADIUS_KM, type NearbyFault } from '../../../risk/site';
+import type { MapOrigin } from './useMapOrigin';
+import { useStablePosition } from './useStablePosition';
+
+/** The camera follows the device only beyond this, so that GPS drift does not undo a pan. */
+const FOLLOW_TOLERANCE_KM = 10;
+
+export interface FaultSelection {
+  /** Nearest first; null without an origin or without the dataset. */
+  nearbyFaults: NearbyFault[] | null;
+  /** The fault that the user chose, else the nearest. */
+  selectedFault: NearbyFault | undefined;
+  camera: MapCamera;
+  selectFault: (faultId: string) => void;
+  /** Selects `fault` and moves the camera to it. */
+  revealFault: (fault: NearbyFault) => void;
+  resetCamera: () => void;
+}
+
+interface SelectionState {
+  center: Coordinates | null;
+  request: MapOrigin['request'];
+  camera: MapCamera;
+  faultId?: string;
+}
+
+function createState(center: Coordinates | null, request: MapOrigin['request']): SelectionState {
+  return { center, request, camera: center ? frameRegion(center, null) : WORLD_CAMERA };
+}
+
+/** Ids come from a search of the current dataset, never from a stored assessment. */
+export function useFaultSelection(origin: MapOrigin, faults: FaultDataset | null): FaultSelection {
+  const { coordinates, summary, request } = origin;
+  const nearbyFaults = useMemo(
+    () => (faults && coordinates ? faults.findWithin(coordinates, NEARBY_FAULT_RADIUS_KM) : null),
+    [faults, coordinates],
+  );
+
+  const deviceCenter = useStablePosition(origin.device.position, FOLLOW_TOLERANCE_KM);
+  const center = summary?.building ?? (coordinates && deviceCenter);
+  const [state, setState] = useState(() => createState(center, request));
+  if (state.center !== center || state.request !== request) setState(createState(center, request));
+
+  const selectFault = useCallback(
+    (faultId: string) => setState((previous) => ({ ...previous, faultId })),
+    [],
+  );
+
+  return {
+    nearbyFaults,
+    selectedFault: nearbyFaults?.find(({ id }) => id === state.faultId) ?? nearbyFaults?.[0],
+    camera: state.camera,
+    selectFault,
+    revealFault: (fault) => {
+      if (coordinates)
+        setState({ ...state, faultId: fault.id, camera: frameFault(coordinates, fault) });
+    },
+    resetCamera: () => {
+      if (coordinates) setState({ ...state, camera: frameRegion(coordinates, null) });
+    },
+  };
+}
