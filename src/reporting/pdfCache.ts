@@ -3,6 +3,8 @@ import type { FileService } from '../services/types';
 // A PDF is stored as pdf/<building ids>/<version>/<file name>. The share sheet shows the file
 // name, so everything that identifies the entry is kept in the directories above it.
 const CACHE_DIRECTORY_NAME = 'pdf';
+/** expo-print's output stays here when the app is killed before the file is moved. */
+const RENDERER_DIRECTORY_NAME = 'Print';
 const ID_SEPARATOR = '_';
 
 export interface PdfCacheKey {
@@ -14,7 +16,7 @@ export interface PdfCacheKey {
 }
 
 function getDirectoryUri(files: FileService, ...segments: string[]): string {
-  return `${files.joinPath(files.cacheDirectory, CACHE_DIRECTORY_NAME, ...segments)}/`;
+  return `${files.joinPath(files.cacheDirectory, ...segments)}/`;
 }
 
 /** Returns the URI of the PDF for `key`, calling `renderPdf` only when it is not cached. */
@@ -23,7 +25,7 @@ export async function getOrCreatePdf(
   key: PdfCacheKey,
   renderPdf: () => Promise<string>,
 ): Promise<string> {
-  const entryUri = getDirectoryUri(files, key.buildingIds.join(ID_SEPARATOR));
+  const entryUri = getDirectoryUri(files, CACHE_DIRECTORY_NAME, key.buildingIds.join(ID_SEPARATOR));
   const fileUri = files.joinPath(entryUri, key.versionParts.join(ID_SEPARATOR), key.fileName);
   if (await files.exists(fileUri)) {
     return fileUri;
@@ -41,14 +43,16 @@ export async function getOrCreatePdf(
 
 /** Removes the building's own report and every comparison that includes it. */
 export async function removeCachedPdfs(files: FileService, buildingId: string): Promise<void> {
-  const entryNames = await files.list(getDirectoryUri(files));
+  const entryNames = await files.list(getDirectoryUri(files, CACHE_DIRECTORY_NAME));
   await Promise.all(
     entryNames
       .filter((entryName) => entryName.split(ID_SEPARATOR).includes(buildingId))
-      .map((entryName) => files.remove(getDirectoryUri(files, entryName))),
+      .map((entryName) => files.remove(getDirectoryUri(files, CACHE_DIRECTORY_NAME, entryName))),
   );
+  await files.remove(getDirectoryUri(files, RENDERER_DIRECTORY_NAME));
 }
 
-export function clearPdfCache(files: FileService): Promise<void> {
-  return files.remove(getDirectoryUri(files));
+export async function clearPdfCache(files: FileService): Promise<void> {
+  await files.remove(getDirectoryUri(files, CACHE_DIRECTORY_NAME));
+  await files.remove(getDirectoryUri(files, RENDERER_DIRECTORY_NAME));
 }

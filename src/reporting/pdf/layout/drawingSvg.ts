@@ -1,4 +1,4 @@
-import type { Drawing, Shape } from '../../graphics/shapes';
+import type { Drawing, Shape, Size } from '../../../graphics/shapes';
 import { type Html, html } from './html';
 
 export function renderShapes(shapes: Shape[]): Html[] {
@@ -16,8 +16,9 @@ export function renderShapes(shapes: Shape[]): Html[] {
   );
 }
 
-export function renderDrawing({ width, height, shapes }: Drawing): Html {
-  return html`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
-    ${renderShapes(shapes)}
+export function renderDrawing(drawing: Drawing, { width, height }: Size = drawing): Html {
+  const viewBox = `0 0 ${drawing.width} ${drawing.height}`;
+  return html`<svg width="${width}" height="${height}" viewBox="${viewBox}">
+    ${renderShapes(drawing.shapes)}
   </svg>`;
 }

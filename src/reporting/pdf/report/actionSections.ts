@@ -1,0 +1,79 @@
+import type { Translator } from '../../../i18n/translator';
+import type { ActionRow, ActionsSection } from '../../reportTypes';
+import {
+  addTopMargin,
+  COLORS,
+  createPanel,
+  createRow,
+  createRuled,
+  createSecondaryText,
+  createStack,
+  createText,
+  type PdfElement,
+} from '../layout/elements';
+import type { Section } from '../layout/pagination';
+import {
+  COLUMN_GAP,
+  createCost,
+  createHeading,
+  createIconTile,
+  createNote,
+  createShortSection,
+} from '../parts';
+
+const COST_COLUMN_WIDTH = 160;
+const QUESTION_KEYS = [
+  'weakness',
+  'drawings',
+  'testing',
+  'ground',
+  'options',
+  'meanwhile',
+] as const;
+
+export function createActionRow({ icon, tone, title, body, cost, actor }: ActionRow): PdfElement {
+  const description = createStack([
+    createText(title, 'strong'),
+    createSecondaryText(body, 'caption'),
+  ]);
+  const effort = createStack([createCost(cost), createSecondaryText(actor, 'caption')], 1);
+  return createRuled(
+    createRow(
+      [createIconTile(icon, tone), description, { width: COST_COLUMN_WIDTH, content: effort }],
+      COLUMN_GAP,
+    ),
+  );
+}
+
+export function createRecommendationsSection({ title, groups, note }: ActionsSection): Section {
+  const blocks = groups.flatMap((group) => {
+    const groupTitle = addTopMargin(createText(group.title, 'lead', { color: COLORS.primary }), 10);
+    return group.actions.map((action) =>
+      createStack([
+        action === group.actions[0] && groupTitle,
+        createActionRow(action),
+        action === groups.at(-1)?.actions.at(-1) && createNote(note),
+      ]),
+    );
+  });
+  return { heading: createHeading(title), blocks };
+}
+
+export function createCostSection({ costTitle, costBands }: ActionsSection): Section {
+  const cards = costBands.map((band) =>
+    createPanel(createStack([createCost(band), createSecondaryText(band.meaning, 'caption')], 4), {
+      paddingX: 11,
+      paddingY: 11,
+    }),
+  );
+  return createShortSection(costTitle, [addTopMargin(createRow(cards, 8), 8)]);
+}
+
+export function createQuestionsSection({ t, formatNumber }: Translator): Section {
+  const rows = QUESTION_KEYS.map((key, index) => {
+    const number = createText(formatNumber(index + 1), 'strong', { color: COLORS.primary });
+    const question = createText(t(`pdf.question.${key}`), 'body');
+    return createRuled(createRow([{ width: 12, content: number }, question], COLUMN_GAP));
+  });
+  return createShortSection(t('pdf.questionsTitle'), rows);
+}
