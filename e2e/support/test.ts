@@ -15,8 +15,11 @@ import { parseVariant, type Variant } from './variant';
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LAUNCH_TIMEOUT_MS = 120_000;
 
-/** Deprecation notices of react-native-web that libraries trigger and a phone never prints. */
-const BROWSER_ONLY_MESSAGES = [/props\.pointerEvents is deprecated/];
+/** Notices of react-native-web that libraries trigger and a phone never prints. */
+const BROWSER_ONLY_MESSAGES = [
+  /props\.pointerEvents is deprecated/,
+  /`useNativeDriver` is not supported/,
+];
 
 export interface VariantOption {
   variant: Variant;
