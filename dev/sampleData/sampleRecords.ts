@@ -3,7 +3,7 @@
 import type { DatasetRecords } from '../../src/datasets/datasets';
 import type { FaultRecord } from '../../src/datasets/faults';
 import type { HazardGrid } from '../../src/datasets/hazard';
-import type { PolygonRecord } from '../../src/datasets/polygons';
+import type { PolygonRecord } from '../../src/datasets/format/polygonSet';
 import type { BoundingBox, Coordinates, Position } from '../../src/geo/types';
 
 export const SAMPLE_VERSION = 'sample';
@@ -14,6 +14,16 @@ const HAZARD_ROW_COUNT = 15;
 const HAZARD_COLUMN_COUNT = 40;
 const SS_PER_PGA = 2.5;
 const VERTICES_PER_SIDE = 12;
+
+const LAND_BOXES: BoundingBox[] = [
+  [-10, 40.95, 60, 71],
+  [-10, 5, 60, 40.65],
+  [60, -10, 150, 71],
+  [10, -35, 50, 5],
+  [112, -47, 179, -11],
+  [-165, 14, -60, 70],
+  [-82, -55, -35, 13],
+];
 
 /** Returns a zigzag trace of five vertices from `start` to `end`. */
 function createTrace([startLon, startLat]: Position, [endLon, endLat]: Position): Position[] {
@@ -34,7 +44,7 @@ function createFault(
 }
 
 /** Sides are subdivided because distances treat each segment as a geodesic. */
-function createRectangle([west, south, east, north]: BoundingBox): PolygonRecord {
+export function createRectangle([west, south, east, north]: BoundingBox): PolygonRecord {
   const corners: Position[] = [
     [west, south],
     [east, south],
@@ -86,16 +96,6 @@ export const SAMPLE_RECORDS: DatasetRecords = {
     { lat: -12.4, lon: -77.8, year: 1950, magnitude: 8 },
     { lat: 35.2, lon: 139.5, year: 1900, magnitude: 7.8 },
   ],
-  land: (
-    [
-      [-10, 40.95, 60, 71],
-      [-10, 5, 60, 40.65],
-      [60, -10, 150, 71],
-      [10, -35, 50, 5],
-      [112, -47, 179, -11],
-      [-165, 14, -60, 70],
-      [-82, -55, -35, 13],
-    ] satisfies BoundingBox[]
-  ).map(createRectangle),
-  disputed: [createRectangle([33, 35.2, 34.5, 35.7])],
+  land: [{ minSpanDegrees: 0, polygons: LAND_BOXES.map(createRectangle) }],
+  disputed: [{ minSpanDegrees: 0, polygons: [createRectangle([33, 35.2, 34.5, 35.7])] }],
 };

@@ -8,14 +8,14 @@ import { type Manifest, readManifest, writeAssets } from './assetDirectory';
 import { parseEarthquakes } from './parseEarthquakes';
 import { parseFaults } from './parseFaults';
 import { parseHazard } from './parseHazard';
-import { parseDisputedAreas, parseLand } from './parsePolygons';
+import { parseDisputedAreas, readLand } from './parsePolygons';
 import { PROJECT_DIRECTORY, RELEASE_ASSET_DIRECTORY } from './paths';
 import { DEFAULT_SOURCE_DIRECTORIES, readSource, type SourceDirectories } from './readSource';
 import { type Source, type SourceName, SOURCES } from './sources';
 
 const VERSION_LENGTH = 12;
 
-/** Everything that shapes the assets. The pinned checksums and the lock file cover the data. */
+/** The code that shapes the assets. The lock file covers the libraries and the land outlines. */
 const INPUT_DIRECTORIES = ['scripts/data', 'src/datasets', 'src/datasets/format', 'src/geo'];
 const INPUT_FILES = ['src/risk/site.ts', 'package-lock.json'];
 
@@ -30,23 +30,24 @@ export const DEFAULT_BUILD_OPTIONS: BuildOptions = {
   outputDirectory: RELEASE_ASSET_DIRECTORY,
 };
 
-function hashContents(contents: Uint8Array[]): string {
+function hashContents(contents: (Uint8Array | string)[]): string {
   const hash = createHash('sha256');
   for (const content of contents) hash.update(content);
   return hash.digest('hex');
 }
 
-function hashInputs(): string {
+function hashInputs({ sources }: BuildOptions): string {
   const modulePaths = INPUT_DIRECTORIES.flatMap((directory) =>
     readdirSync(path.join(PROJECT_DIRECTORY, directory))
       .filter((fileName) => fileName.endsWith('.ts') && !fileName.endsWith('.test.ts'))
       .map((fileName) => path.join(directory, fileName)),
   );
-  return hashContents(
-    [...modulePaths.sort(), ...INPUT_FILES].map((filePath) =>
+  return hashContents([
+    ...Object.values(sources).map((source) => source.sha256),
+    ...[...modulePaths.sort(), ...INPUT_FILES].map((filePath) =>
       readFileSync(path.join(PROJECT_DIRECTORY, filePath)),
     ),
-  );
+  ]);
 }
 
 /** Every source is tried, so that an unavailable one cannot hide another's checksum mismatch. */
@@ -71,7 +72,7 @@ async function readSourceTexts(options: BuildOptions): Promise<Record<SourceName
 /** Verifies the sources and writes the assets, unless the output directory is already current. */
 export async function buildData(options: BuildOptions = DEFAULT_BUILD_OPTIONS): Promise<Manifest> {
   const texts = await readSourceTexts(options);
-  const inputHash = hashInputs();
+  const inputHash = hashInputs(options);
   const existingManifest = readManifest(options.outputDirectory);
   if (existingManifest?.inputHash === inputHash) return existingManifest;
 
@@ -79,7 +80,7 @@ export async function buildData(options: BuildOptions = DEFAULT_BUILD_OPTIONS): 
     faults: parseFaults(texts.faults),
     hazard: parseHazard(texts.hazard),
     earthquakes: parseEarthquakes(texts.earthquakes),
-    land: parseLand(readFileSync(require.resolve('world-atlas/land-10m.json'), 'utf8')),
+    land: readLand(),
     disputed: parseDisputedAreas(texts.disputed),
   });
   const version = hashContents(DATASET_NAMES.map((name) => encoded[name])).slice(0, VERSION_LENGTH);

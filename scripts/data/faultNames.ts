@@ -8,9 +8,9 @@ export interface FaultNameProperties {
 const SECTIONED_CATALOG_NAME = 'GEM Faulted Earth';
 
 const CONTROL_CHARACTERS = /\p{Cc}/gu;
-const PLACEHOLDER = /^((F|BT)\d+|unnamed( faults?)?|\[rename\])$/i;
-/** Version tags of the source models, which are no part of a fault's name. */
-const MODEL_SUFFIX = / (2011|CFM|rev|alt ?\d|\(alt ?\d\)|\(Class B\))$/;
+const PLACEHOLDER = /^((F|BT)\d+|unnamed( faults?)?|\[rename\]|.* et al\..*)$/i;
+/** Version tags and catalogue numbers of the source models, which are no part of a fault's name. */
+const MODEL_TAGS = / (2011|CFM|rev|alt ?\d|\(alt ?\d\)|\(Class B\)|0\d\d[a-z]*)(?=$|[ )])/g;
 const LOWER_CASE_WORDS = new Set(['de', 'del', 'y']);
 
 /** Keys are whole words of the source after its control characters have been removed. */
@@ -43,10 +43,10 @@ function repairName(sourceName: string | null | undefined): string | null {
   let name = (sourceName ?? '')
     .replace(/[\s_]+/g, ' ')
     .replace(CONTROL_CHARACTERS, '')
-    .replace(/\?| CFM(?=\))/g, '')
+    .replace(/\?/g, '')
+    .replace(MODEL_TAGS, '')
     .replace(/(\S)\(/g, '$1 (')
     .trim();
-  while (MODEL_SUFFIX.test(name)) name = name.replace(MODEL_SUFFIX, '');
   if (name === '' || PLACEHOLDER.test(name)) return null;
   if (name === name.toUpperCase()) name = toTitleCase(name);
   return name.replace(/\p{L}+/gu, (word) => CORRECTIONS[word] ?? word);

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+
 import type { Feature, FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 
-import type { PolygonRecord } from '../../src/datasets/polygons';
+import type { PolygonRecord } from '../../src/datasets/format/polygonSet';
+import type { PolygonLevels } from '../../src/datasets/polygons';
 import { unwrapLongitudes } from '../../src/geo/polyline';
 import type { Position } from '../../src/geo/types';
 
@@ -35,15 +38,24 @@ function getPolygons({ geometry }: Feature<Area>): PolygonRecord[] {
   return (polygons as PolygonRecord[]).map((rings) => rings.map(toPlanarRing));
 }
 
-export function parseLand(topoJson: string): PolygonRecord[] {
+function readLandPolygons(scale: '10m' | '50m' | '110m'): PolygonRecord[] {
+  const topoJson = readFileSync(require.resolve(`world-atlas/land-${scale}.json`), 'utf8');
   const topology = JSON.parse(topoJson) as Parameters<typeof feature>[0];
   const land = feature(topology, topology.objects.land!) as FeatureCollection<Area>;
   return land.features.flatMap(getPolygons);
 }
 
-export function parseDisputedAreas(geoJson: string): PolygonRecord[] {
+/** The coarser outlines keep a continent-wide or world-wide map to a few thousand vertices. */
+export function readLand(): PolygonLevels {
+  return [
+    { minSpanDegrees: 0, polygons: readLandPolygons('10m') },
+    { minSpanDegrees: 15, polygons: readLandPolygons('50m') },
+    { minSpanDegrees: 75, polygons: readLandPolygons('110m') },
+  ];
+}
+
+export function parseDisputedAreas(geoJson: string): PolygonLevels {
   const { features } = JSON.parse(geoJson) as FeatureCollection<Area, { BRK_A3: string }>;
-  return features
-    .filter((area) => DISPUTED_AREA_CODES.has(area.properties.BRK_A3))
-    .flatMap(getPolygons);
+  const areas = features.filter((area) => DISPUTED_AREA_CODES.has(area.properties.BRK_A3));
+  return [{ minSpanDegrees: 0, polygons: areas.flatMap(getPolygons) }];
 }

@@ -1,15 +1,15 @@
 import { type EarthquakeRecord, encodeEarthquakes, openEarthquakes } from './earthquakes';
 import { encodeFaults, type FaultRecord, openFaults } from './faults';
 import { encodeHazard, type HazardGrid, openHazard } from './hazard';
-import { encodePolygons, openPolygons, type PolygonRecord } from './polygons';
+import { encodePolygons, openPolygons, type PolygonLevels } from './polygons';
 import type { DatasetName, Datasets } from './types';
 
 export interface DatasetRecords {
   faults: FaultRecord[];
   hazard: HazardGrid;
   earthquakes: EarthquakeRecord[];
-  land: PolygonRecord[];
-  disputed: PolygonRecord[];
+  land: PolygonLevels;
+  disputed: PolygonLevels;
 }
 
 export type EncodedDatasets = Record<DatasetName, Uint8Array>;
