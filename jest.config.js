@@ -20,20 +20,23 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
+const babelTransform = preset.transform['\\.[jt]sx?$'];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+const appProject = {
+  displayName: 'app',
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['src', 'test', 'scripts', 'dev'].map((directory) => `<rootDir>/${directory}`),
+  roots: ['src', 'test', 'dev'].map((directory) => `<rootDir>/${directory}`),
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['<rootDir>/test/release/'],
-  testTimeout: 60_000,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: [
-    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
-  ],
+  transform: { '\\.mjs$': babelTransform },
+  transformIgnorePatterns,
   // Metro resolves these packages to their source, where the Babel plugin compiles their worklets.
   moduleNameMapper: {
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
@@ -42,3 +45,13 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
 };
+
+const scriptsProject = {
+  displayName: 'scripts',
+  roots: ['<rootDir>/scripts'],
+  testEnvironment: 'node',
+  transform: { '\\.m?[jt]s$': babelTransform },
+  transformIgnorePatterns,
+};
+
+module.exports = { projects: [appProject, scriptsProject], testTimeout: 60_000 };

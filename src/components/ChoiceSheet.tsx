@@ -4,18 +4,15 @@ import { View } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 import { OptionRow } from './OptionRow';
 import type { SheetProps } from './SheetFrame';
-import { Text } from './Text';
 
 interface ChoiceSheetProps<Value> extends SheetProps {
-  description?: string;
   options: readonly { value: Value; label: string }[];
-  value: Value | null;
+  value: Value;
   onChange: (value: Value) => void;
 }
 
 /** A sheet of radio options that closes when one is chosen. */
-export function ChoiceSheet<Value extends string | boolean>({
-  description,
+export function ChoiceSheet<Value extends string>({
   options,
   value,
   onChange,
@@ -23,11 +20,10 @@ export function ChoiceSheet<Value extends string | boolean>({
 }: ChoiceSheetProps<Value>): ReactElement {
   return (
     <BottomSheet {...sheetProps}>
-      {description !== undefined && <Text isSecondary>{description}</Text>}
       <View role="radiogroup" aria-label={sheetProps.title}>
         {options.map((option) => (
           <OptionRow
-            key={String(option.value)}
+            key={option.value}
             label={option.label}
             isSelected={option.value === value}
             onPress={() => {

@@ -8,7 +8,7 @@ import { useColors } from '../theme/useColors';
 import { Text } from './Text';
 
 interface ListGroupProps {
-  title: string;
+  title?: string;
   /** `ListRow` elements; a divider separates each from the next. */
   children: ReactNode;
 }
@@ -18,16 +18,18 @@ export function ListGroup({ title, children }: ListGroupProps): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.group}>
-      <Text
-        variant="caption"
-        weight="600"
-        isSecondary
-        role="heading"
-        aria-label={title}
-        style={styles.title}
-      >
-        {toUpperCase(title)}
-      </Text>
+      {title !== undefined && (
+        <Text
+          variant="caption"
+          weight="600"
+          isSecondary
+          role="heading"
+          aria-label={title}
+          style={styles.title}
+        >
+          {toUpperCase(title)}
+        </Text>
+      )}
       <View style={[styles.card, { backgroundColor: colors.card }]}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>

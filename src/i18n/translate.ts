@@ -1,5 +1,5 @@
 import { I18n, useMakePlural as adaptPluralRule } from 'i18n-js';
-import * as pluralRules from 'make-plural/cardinals';
+import * as pluralRules from 'make-plural';
 
 import { isolateText } from './bidi';
 import { isRtlLanguage, type Language } from './languages';
@@ -16,7 +16,7 @@ export function createTranslate(language: Language, { formatNumber }: LocaleForm
     { [language]: loadMessages(language) },
     { locale: language, missingBehavior: 'error' },
   );
-  const pluralizer = pluralRules[language === 'pt' ? 'pt_PT' : language];
+  const pluralizer = pluralRules.en;
   i18n.pluralization.register(language, adaptPluralRule({ pluralizer, includeZero: false }));
 
   const formatParam = (name: string, value: unknown): string => {

@@ -27,7 +27,11 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
       style={[
         styles.bar,
         getFloatingShadow(colors.shadow),
-        { bottom: getBottomMargin(insets.bottom), backgroundColor: colors.card },
+        {
+          bottom: getBottomMargin(insets.bottom),
+          backgroundColor: colors.card,
+          borderColor: colors.border,
+        },
       ]}
     >
       {state.routes.map((route, index) => {
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
     end: 24,
     height: TAB_BAR_HEIGHT,
     borderRadius: BAR_RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: BAR_RADIUS },

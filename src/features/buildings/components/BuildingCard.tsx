@@ -55,8 +55,12 @@ export function BuildingCard({
         isDisabled && styles.disabled,
       ]}
     >
-      {isSelected !== undefined && <SelectionMark role="checkbox" isSelected={isSelected} />}
       {!isNarrow && <BuildingThumbnail building={building} size={THUMBNAIL_SIZE} />}
+      {isSelected !== undefined && (
+        <View style={!isNarrow && [styles.cornerMark, { backgroundColor: colors.card }]}>
+          <SelectionMark role="checkbox" isSelected={isSelected} />
+        </View>
+      )}
       <View style={styles.details}>
         <Text variant="rowTitle" numberOfLines={isNarrow ? 4 : 2}>
           {building.name}
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: BUILDING_CARD_RADIUS,
   },
+  cornerMark: { position: 'absolute', top: 6, start: 6, borderRadius: 6 },
   disabled: { opacity: 0.55 },
   details: { flex: 1 },
   referral: { marginTop: 6 },

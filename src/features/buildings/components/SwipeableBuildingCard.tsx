@@ -26,10 +26,15 @@ export function SwipeableBuildingCard({
   const { t } = useTranslator();
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
+  // The touch that ends a swipe or closes the row must not also open the report.
+  const isSwiped = useRef(false);
   const { id, name } = summary.building;
 
   // FlashList recycles this component for other buildings.
-  useEffect(() => swipeable.current?.reset(), [id]);
+  useEffect(() => {
+    swipeable.current?.reset();
+    isSwiped.current = false;
+  }, [id]);
 
   const renderDeleteAction = (): ReactElement => (
     <Touchable
@@ -50,6 +55,8 @@ export function SwipeableBuildingCard({
   return (
     <ReanimatedSwipeable
       ref={swipeable}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       overshootLeft={false}
       overshootRight={false}
       // The library's sides are physical, and the action belongs at the end of the row.
@@ -59,7 +66,9 @@ export function SwipeableBuildingCard({
     >
       <BuildingCard
         summary={summary}
-        onPress={onPress}
+        onPress={() => {
+          if (!isSwiped.current) onPress();
+        }}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') onDelete();

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '../../../components/Card';
+import { Disclosure } from '../../../components/Disclosure';
 import { ReferralMark } from '../../../components/ReferralMark';
 import { Text } from '../../../components/Text';
+import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { ComparedBuilding } from '../../../reporting/comparisonModel';
 import { LetterBadge } from './LetterBadge';
 
@@ -15,23 +17,27 @@ interface BeyondScoreCardProps {
 
 /** Each building's referral and the reasons why its score may mislead. */
 export function BeyondScoreCard({ title, buildings }: BeyondScoreCardProps): ReactElement {
+  const { t } = useTranslator();
   return (
     <Card title={title}>
       {buildings.map(({ letter, report: { name, referral, score } }, index) => (
         <Fragment key={letter}>
           {index > 0 && <Divider />}
-          <View accessible style={styles.row}>
+          <View style={styles.row}>
             <LetterBadge letter={letter} />
             <View style={styles.content}>
               <Text variant="rowTitle">{name}</Text>
-              {referral.level && <ReferralMark level={referral.level} />}
-              {[...(referral.level ? referral.reasons : [referral.body]), ...score.cautions].map(
-                (line) => (
-                  <Text key={line} variant="caption" isSecondary>
-                    {line}
-                  </Text>
-                ),
+              {referral.level ? (
+                <Disclosure
+                  label={t(`terms.referral.${referral.level}`)}
+                  summary={<ReferralMark level={referral.level} />}
+                >
+                  <Captions lines={referral.reasons} />
+                </Disclosure>
+              ) : (
+                <Captions lines={[referral.body]} />
               )}
+              <Captions lines={score.cautions} />
             </View>
           </View>
         </Fragment>
@@ -40,7 +46,15 @@ export function BeyondScoreCard({ title, buildings }: BeyondScoreCardProps): Rea
   );
 }
 
+function Captions({ lines }: { lines: string[] }): ReactElement[] {
+  return lines.map((line) => (
+    <Text key={line} variant="caption" isSecondary>
+      {line}
+    </Text>
+  ));
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  content: { flex: 1, gap: 6 },
+  content: { flex: 1, gap: 4 },
 });

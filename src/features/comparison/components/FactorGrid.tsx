@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { ComparedFactor, ComparisonModel } from '../../../reporting/comparisonModel';
 import { RADII } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
@@ -23,11 +22,10 @@ export function FactorGrid({ title, hint, rows }: ComparisonModel['factors']): R
   );
 }
 
-/** Three buildings share a line only in a wide window; otherwise the cells wrap in pairs. */
+/** With more than two buildings a cell is too narrow for its value, which moves below the row. */
 function FactorCells({ factor: { icon, label, cells } }: { factor: ComparedFactor }): ReactElement {
   const colors = useColors();
-  const isNarrow = useIsNarrow();
-  const width = cells.length === 3 && !isNarrow ? '31%' : '48%';
+  const isCompact = cells.length > 2;
   return (
     <View style={styles.factor}>
       <View style={styles.heading}>
@@ -45,21 +43,37 @@ function FactorCells({ factor: { icon, label, cells } }: { factor: ComparedFacto
               accessible
               role="group"
               aria-label={[building.report.name, row.value, row.subScoreText].join(', ')}
-              style={[styles.cell, { width, backgroundColor: tint }]}
+              style={[styles.cell, { backgroundColor: tint }]}
             >
-              <View style={styles.subScore}>
+              <View style={[styles.subScore, isCompact && styles.compactSubScore]}>
                 <LetterBadge letter={building.letter} />
-                <Text variant="cardTitle" color={text}>
+                <Text variant="cardTitle" color={text} maxFontSizeMultiplier={1.2}>
                   {row.subScoreText}
                 </Text>
               </View>
-              <Text variant="caption" color={text} maxFontSizeMultiplier={1.3}>
-                {row.value}
-              </Text>
+              {!isCompact && (
+                <Text variant="caption" color={text} maxFontSizeMultiplier={1.2}>
+                  {row.value}
+                </Text>
+              )}
             </View>
           );
         })}
       </View>
+      {isCompact && (
+        <View aria-hidden style={styles.values}>
+          {cells.map(({ building, row }) => (
+            <View key={building.letter} style={styles.value}>
+              <Text variant="caption" weight="700">
+                {building.letter}
+              </Text>
+              <Text variant="caption" isSecondary style={styles.label}>
+                {row.value}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -68,8 +82,11 @@ const styles = StyleSheet.create({
   hint: { marginTop: -10 },
   factor: { gap: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { flex: 1 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  cell: { flexGrow: 1, padding: 8, gap: 2, borderRadius: RADII.control },
+  label: { flexShrink: 1 },
+  cells: { flexDirection: 'row', gap: 6 },
+  cell: { flex: 1, padding: 6, gap: 2, borderRadius: RADII.control },
   subScore: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  compactSubScore: { flexDirection: 'column', gap: 0 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14 },
+  value: { flexDirection: 'row', maxWidth: '100%', gap: 5 },
 });

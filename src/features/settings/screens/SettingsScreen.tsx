@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { AdConsentSheet } from '../../../components/AdConsentSheet';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { LanguageSheet } from '../../../components/LanguageSheet';
 import { ListGroup } from '../../../components/ListGroup';
@@ -25,11 +26,7 @@ export function SettingsScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | 'ads' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const adOptions = [
-    { value: true, label: t('settings.ads.on') },
-    { value: false, label: t('settings.ads.off') },
-  ];
-  const adChoice = adOptions.find(({ value }) => value === settings.adConsent);
+  const adChoice = settings.adConsent ? 'on' : 'off';
 
   return (
     <Screen hasTabBar header={<TabTitle title={t('common.tab.Settings')} />}>
@@ -64,8 +61,8 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="shield-account-outline"
           tone="HIGH"
-          title={t('settings.ads.title')}
-          value={adChoice?.label ?? t('settings.ads.unset')}
+          title={t('ads.consent.title')}
+          value={t(`settings.ads.${settings.adConsent === null ? 'unset' : adChoice}`)}
           onPress={() => setOpenSheet('ads')}
         />
       </ListGroup>
@@ -101,15 +98,7 @@ export function SettingsScreen(): ReactElement {
         onClose={closeSheet}
         onChange={(colorScheme) => void saveSettings({ colorScheme })}
       />
-      <ChoiceSheet
-        isVisible={openSheet === 'ads'}
-        title={t('settings.ads.title')}
-        description={t('settings.ads.description')}
-        options={adOptions}
-        value={settings.adConsent}
-        onClose={closeSheet}
-        onChange={(adConsent) => void saveSettings({ adConsent })}
-      />
+      <AdConsentSheet isVisible={openSheet === 'ads'} onClose={closeSheet} />
     </Screen>
   );
 }
