@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import { DEMO_BUILDING_IDS, DEMO_BUILDINGS, type DemoBuildingId } from '../../dev/demoBuildings';
+import { expect, test } from '../support/test';
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).filter({ visible: true }).first().click();
+}
+
+function openReport(page: Page, id: DemoBuildingId): Promise<void> {
+  return page.getByText(DEMO_BUILDINGS[id].name, { exact: true }).click();
+}
+
+for (const id of DEMO_BUILDING_IDS) {
+  test(`report of ${id}`, async ({ page, t, openApp, capture }) => {
+    await openApp({ buildings: [id] });
+    await openReport(page, id);
+    await expect(page.getByRole('heading', { name: t('report.actions.first') })).toBeVisible();
+    await capture(`report-${id}`, { isFullLength: true });
+  });
+}
+
+test('report with every section expanded', async ({ page, t, openApp, capture }) => {
+  await openApp({ buildings: ['avcilar'] });
+  await openReport(page, 'avcilar');
+  await capture('report-top');
+
+  const collapsedSections = page.locator('[aria-expanded="false"]');
+  await pressButton(page, t('report.contacts'));
+  while ((await collapsedSections.count()) > 0) await collapsedSections.first().click();
+  await capture('report-expanded', { isFullLength: true });
+});
+
+test('delete from the report', async ({ page, t, openApp, capture }) => {
+  await openApp({ buildings: ['antakya'] });
+  await openReport(page, 'antakya');
+  await pressButton(page, t('common.delete'));
+  await expect(page.getByText(t('buildings.delete.title'))).toBeVisible();
+  await capture('report-delete');
+});
+
+test('re-run', async ({ page, t, openApp, updateDevice, capture }) => {
+  await openApp({ buildings: ['basaksehir'] });
+  await updateDevice({ date: '2028-03-01', storageWrite: 'failing' });
+  await openReport(page, 'basaksehir');
+  await page.getByRole('button', { name: t('history.rerun.action') }).scrollIntoViewIfNeeded();
+  await capture('report-rerun');
+
+  await pressButton(page, t('history.rerun.action'));
+  await expect(page.getByText(t('history.rerun.failed'))).toBeVisible();
+  await capture('report-rerun-failed');
+
+  await updateDevice({ storageWrite: 'working' });
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByText(t('history.rerun.done'))).toBeVisible();
+  await capture('report-rerun-done');
+});
+
+test('history and an earlier assessment', async ({ page, t, openApp, capture }) => {
+  await openApp({ buildings: ['avcilar'] });
+  await openReport(page, 'avcilar');
+  await pressButton(page, t('history.title'));
+  await expect(page.getByText(t('history.change.first'))).toBeVisible();
+  await capture('history');
+
+  await pressButton(page, t('history.change.first'));
+  await expect(page.getByRole('button', { name: t('history.earlier.open') })).toBeVisible();
+  await capture('report-earlier');
+});
+
+for (const [storageRead, name] of [
+  ['pending', 'history-loading'],
+  ['failing', 'history-failed'],
+] as const) {
+  test(name, async ({ page, t, openApp, updateDevice, capture }) => {
+    await openApp({ buildings: ['avcilar'] });
+    await openReport(page, 'avcilar');
+    await updateDevice({ storageRead });
+    await pressButton(page, t('history.title'));
+    await expect(page.getByRole('heading', { name: t('history.title') })).toBeVisible();
+    await capture(name);
+  });
+}
