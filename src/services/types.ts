@@ -66,7 +66,10 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
+  /** Not atomic on iOS: after a failure, some of `entries` may have been written. */
+  multiSet(entries: readonly (readonly [string, string])[]): Promise<void>;
   removeItem(key: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
 }
 
 /** Addresses files and directories by URI. A directory's URI ends with a slash. */
