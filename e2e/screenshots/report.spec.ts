@@ -81,3 +81,14 @@ for (const [storageRead, name] of [
     await capture(name);
   });
 }
+
+test('an assessment that is no longer stored', async ({ page, t, openApp, capture }) => {
+  await openApp({ buildings: ['avcilar'] });
+  await openReport(page, 'avcilar');
+  await pressButton(page, t('history.title'));
+  await expect(page.getByText(t('history.change.first'))).toBeVisible();
+  await page.evaluate(() => localStorage.clear());
+  await pressButton(page, t('history.change.first'));
+  await expect(page.getByText(t('report.missing.title'))).toBeVisible();
+  await capture('report-missing');
+});

@@ -32,7 +32,7 @@ describe('buildFactorRows', () => {
     expect(buildRow('FAULT', { site: { nearestFault } })).toMatchObject({
       value,
       tone: 'NEUTRAL',
-      explanation: 'Fault maps are incomplete, so this may be too low.',
+      explanation: 'Maps miss faults, so this may be too low.',
     });
   });
 

@@ -58,7 +58,7 @@ export function buildSiteNotices(
 
 export function buildEarthquakeSection(
   { earthquakes }: AssessmentResult,
-  { t, formatDistance, formatNumber, formatRadius }: Translator,
+  { t, formatNumber, formatRadius }: Translator,
 ): EarthquakeSection {
   const { count, largest, catalogStartYear, catalogEndYear } = earthquakes;
   const distance = formatRadius(EARTHQUAKE_RADIUS_KM);
@@ -71,7 +71,8 @@ export function buildEarthquakeSection(
     largest: largest.map(({ magnitude, year, distanceKm }) => ({
       magnitude: t('report.earthquakes.magnitude', { value: formatNumber(magnitude, 1) }),
       year: String(year),
-      distance: formatDistance(distanceKm),
+      // An old epicentre is uncertain by many kilometres, so a decimal would overstate it.
+      distance: formatRadius(distanceKm),
     })),
     note: t('report.earthquakes.note', { startYear: catalogStartYear, endYear: catalogEndYear }),
   };

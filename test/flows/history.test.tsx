@@ -167,7 +167,7 @@ describe('Re-run analysis', () => {
 
   it('keeps the report after a failed write, and succeeds on Retry', async () => {
     const app = await openReportNextYear();
-    jest.spyOn(app.services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('EIO'));
+    jest.spyOn(app.services.keyValueStorage, 'multiSet').mockRejectedValueOnce(new Error('EIO'));
 
     await pressButton(app, 'Re-run analysis');
     expect(await screen.findByRole('alert')).toHaveTextContent(/^Could not re-run the analysis/);

@@ -1,7 +1,43 @@
 import type { Translator } from '../../i18n/translator';
 import { buildAnswerRows } from '../../reporting/answerRows';
+import type { AnswerRow } from '../../reporting/reportTypes';
 import type { Assessment } from '../../risk/assessment';
 import type { BuildingInput } from '../../risk/building';
+
+/** Notes and checklists are too long to quote in full, and a GPS accuracy is not an answer. */
+const UNQUOTED_ANSWERS: readonly AnswerRow['key'][] = [
+  'notes',
+  'irregularities',
+  'warningSigns',
+  'accuracyM',
+];
+
+function listFindings(
+  { irregularities, warningSigns }: BuildingInput,
+  { t }: Translator,
+): string[] {
+  return [
+    ...warningSigns.map((key) => t(`terms.warningSign.${key}`)),
+    ...irregularities.map((key) => t(`terms.irregularity.${key}`)),
+  ];
+}
+
+function listFindingChanges(
+  current: BuildingInput,
+  previous: BuildingInput,
+  translator: Translator,
+): string[] {
+  const { t, formatList } = translator;
+  const after = listFindings(current, translator);
+  const before = listFindings(previous, translator);
+  const added = after.filter((finding) => !before.includes(finding));
+  const removed = before.filter((finding) => !after.includes(finding));
+
+  const changes: string[] = [];
+  if (added.length > 0) changes.push(t('history.change.added', { items: formatList(added) }));
+  if (removed.length > 0) changes.push(t('history.change.removed', { items: formatList(removed) }));
+  return changes;
+}
 
 function listAnswerChanges(
   current: BuildingInput,
@@ -9,9 +45,8 @@ function listAnswerChanges(
   translator: Translator,
 ): string[] {
   const previousRows = buildAnswerRows(previous, translator);
-  // Notes are too long to quote, and a new GPS accuracy is not an answer.
   return buildAnswerRows(current, translator)
-    .filter(({ key }) => key !== 'notes' && key !== 'accuracyM')
+    .filter(({ key }) => !UNQUOTED_ANSWERS.includes(key))
     .flatMap(({ key, label, value: after }) => {
       const before = previousRows.find((row) => row.key === key)?.value ?? after;
       return before === after
@@ -29,7 +64,10 @@ export function listChanges(
   const { t } = translator;
   if (!previous) return [t('history.change.first')];
 
-  const changes = listAnswerChanges(current.input, previous.input, translator);
+  const changes = [
+    ...listAnswerChanges(current.input, previous.input, translator),
+    ...listFindingChanges(current.input, previous.input, translator),
+  ];
   if (current.input.name !== previous.input.name) {
     changes.push(t('history.change.name', { name: previous.input.name }));
   }

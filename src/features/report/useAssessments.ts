@@ -9,8 +9,8 @@ type AssessmentsState =
   | { status: 'ready'; assessments: Assessment[] }
   | { status: 'failed'; error: unknown };
 
-/** Reads a building's assessments from storage, newest first, and again after each new one. */
-export function useAssessments(latestAssessment: Assessment): {
+/** Reads a building's assessments from storage, newest first. */
+export function useAssessments(buildingId: string): {
   state: AssessmentsState;
   retry: () => void;
 } {
@@ -20,14 +20,14 @@ export function useAssessments(latestAssessment: Assessment): {
 
   useEffect(() => {
     let isCurrent = true;
-    dispatch(loadAssessments(latestAssessment.buildingId)).then(
+    dispatch(loadAssessments(buildingId)).then(
       (assessments) => isCurrent && setState({ status: 'ready', assessments }),
       (error: unknown) => isCurrent && setState({ status: 'failed', error }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, latestAssessment, retryCount]);
+  }, [dispatch, buildingId, retryCount]);
 
   const retry = (): void => {
     setState({ status: 'loading' });

@@ -24,12 +24,19 @@ export function ActionsCard({ actions, contacts }: ActionsCardProps): ReactEleme
     }))
     .filter((group) => group.actions.length > 0);
   const remainingCount = remainingGroups.flatMap((group) => group.actions).length;
+  const isGeneralOnly = actions.groups.every(({ key }) => key === 'GENERAL');
+  const note = (
+    <Text variant="caption" isSecondary>
+      {actions.note}
+    </Text>
+  );
 
   return (
     <Card title={actions.firstTitle} style={styles.card}>
       {actions.first.map((action) => (
         <ActionItem key={action.key} action={action} />
       ))}
+      {isGeneralOnly && note}
       <View>
         <Divider />
         <Disclosure label={t('report.actions.more', { count: remainingCount })}>
@@ -44,9 +51,7 @@ export function ActionsCard({ actions, contacts }: ActionsCardProps): ReactEleme
                 ))}
               </Fragment>
             ))}
-            <Text variant="caption" isSecondary>
-              {actions.note}
-            </Text>
+            {!isGeneralOnly && note}
           </View>
         </Disclosure>
         <Divider />

@@ -12,6 +12,9 @@ import { useAssessments } from '../useAssessments';
 import { ReportBody } from './ReportBody';
 import { LoadFailedScreen, LoadingScreen, MissingReportScreen } from './StatusScreens';
 
+/** An earlier report opens only from History, which opens only from the latest report. */
+const LATEST_REPORT_DEPTH = 2;
+
 interface EarlierReportProps {
   assessmentId: string;
   latestAssessment: Assessment;
@@ -24,7 +27,7 @@ export function EarlierReport({
 }: EarlierReportProps): ReactElement {
   const { t, formatDate } = useTranslator();
   const navigation = useNavigation();
-  const { state, retry } = useAssessments(latestAssessment);
+  const { state, retry } = useAssessments(latestAssessment.buildingId);
   const title = t('history.earlier.title');
 
   if (state.status === 'loading') return <LoadingScreen title={title} />;
@@ -34,10 +37,9 @@ export function EarlierReport({
   const assessment = state.assessments.find(({ id }) => id === assessmentId);
   if (!assessment) return <MissingReportScreen title={title} />;
 
-  const { buildingId, score, band, referral } = latestAssessment;
+  const { score, band, referral } = latestAssessment;
   const date = formatDate(assessment.createdAt);
-  const openLatest = (): void =>
-    navigation.dispatch(StackActions.replace('Report', { buildingId }));
+  const openLatest = (): void => navigation.dispatch(StackActions.pop(LATEST_REPORT_DEPTH));
 
   return (
     <Screen
@@ -50,7 +52,7 @@ export function EarlierReport({
       footer={<SharePdfButton assessments={[assessment]} />}
     >
       <Notice
-        kind="warning"
+        kind="info"
         icon="history"
         title={title}
         message={t('history.earlier.body', { date, score, band: t(`terms.band.${band}`) })}

@@ -18,7 +18,7 @@ export function HistoryList({ latestAssessment }: { latestAssessment: Assessment
   const { t } = useTranslator();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { state, retry } = useAssessments(latestAssessment);
+  const { state, retry } = useAssessments(latestAssessment.buildingId);
   const title = t('history.title');
 
   if (state.status === 'loading') return <LoadingScreen title={title} />;
@@ -27,7 +27,7 @@ export function HistoryList({ latestAssessment }: { latestAssessment: Assessment
   }
 
   const openAssessment = ({ id, buildingId }: Assessment): void => {
-    if (id === latestAssessment.id) navigation.navigate('Report', { buildingId }, { pop: true });
+    if (id === latestAssessment.id) navigation.goBack();
     else navigation.navigate('Report', { buildingId, assessmentId: id });
   };
 
@@ -39,8 +39,6 @@ export function HistoryList({ latestAssessment }: { latestAssessment: Assessment
       <FlashList
         data={state.assessments}
         keyExtractor={({ id }) => id}
-        // A new assessment is added at the top and must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,
           paddingBottom: getBottomMargin(insets.bottom),

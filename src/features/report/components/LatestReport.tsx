@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../../components/IconButton';
-import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -36,15 +35,13 @@ export function LatestReport({ summary, onDelete }: LatestReportProps): ReactEle
       <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={onDelete} />
     </ScreenHeader>
   );
-  const historyLink = (
-    <ListGroup>
-      <ListRow
-        icon="history"
-        title={t('history.title')}
-        value={t('history.count', { count: assessmentCount })}
-        onPress={() => navigation.navigate('History', { buildingId })}
-      />
-    </ListGroup>
+  const historyRow = (
+    <ListRow
+      icon="history"
+      title={t('history.title')}
+      value={t('history.count', { count: assessmentCount })}
+      onPress={() => navigation.navigate('History', { buildingId })}
+    />
   );
 
   return (
@@ -52,7 +49,7 @@ export function LatestReport({ summary, onDelete }: LatestReportProps): ReactEle
       <ReportBody
         assessment={assessment}
         notice={<RerunNotice assessment={assessment} />}
-        historyLink={historyLink}
+        historyRow={historyRow}
       />
     </Screen>
   );

@@ -7,40 +7,51 @@ import type { ReferralSection } from '../../../reporting/reportTypes';
 import { RADII } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
 
+const ICON_SIZE = 24;
+
 export function ReferralCard({ referral }: { referral: ReferralSection }): ReactElement {
   const colors = useColors();
   const { text, tint } = colors.tones[referral.tone];
-  // A solid fill sets an urgent referral apart from an advised one by more than its hue.
-  const [backgroundColor, color] =
-    referral.level === 'URGENT' ? [colors.danger, colors.onDanger] : [tint, text];
+  // A solid heading sets an urgent referral apart from an advised one by more than its hue.
+  const isUrgent = referral.level === 'URGENT';
+  const headingColor = isUrgent ? colors.onDanger : text;
 
   return (
-    <View style={[styles.card, { backgroundColor }]}>
-      <Icon name={referral.icon} size={24} color={color} />
-      <View style={styles.content}>
-        <Text variant="rowTitle" role="heading" color={color} style={styles.title}>
-          {referral.title}
-        </Text>
-        <Text color={color}>{referral.body}</Text>
-        {referral.reasons.map((reason) => (
-          <View key={reason} style={styles.reason}>
-            <Text aria-hidden weight="700" color={color}>
-              •
-            </Text>
-            <Text weight="500" color={color} style={styles.reasonText}>
-              {reason}
-            </Text>
-          </View>
-        ))}
+    <View style={[styles.card, { backgroundColor: tint }]}>
+      <View
+        style={[
+          styles.row,
+          styles.heading,
+          isUrgent && [styles.urgentHeading, { backgroundColor: colors.danger }],
+        ]}
+      >
+        <Icon name={referral.icon} size={ICON_SIZE} color={headingColor} />
+        <View style={styles.text}>
+          <Text variant="rowTitle" role="heading" color={headingColor} style={styles.title}>
+            {referral.title}
+          </Text>
+          <Text color={headingColor}>{referral.body}</Text>
+        </View>
       </View>
+      {referral.reasons.map((reason) => (
+        <View key={reason} style={styles.row}>
+          <View style={styles.bulletCell}>
+            <View style={[styles.bullet, { backgroundColor: text }]} />
+          </View>
+          <Text style={styles.text}>{reason}</Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 12, padding: 18, borderRadius: RADII.card },
-  content: { flex: 1, gap: 4 },
+  card: { gap: 6, paddingBottom: 18, borderRadius: RADII.card, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 18 },
+  heading: { paddingTop: 18 },
+  urgentHeading: { paddingBottom: 16, marginBottom: 8 },
   title: { fontSize: 18, lineHeight: 24 },
-  reason: { flexDirection: 'row', gap: 8 },
-  reasonText: { flex: 1 },
+  text: { flex: 1 },
+  bulletCell: { width: ICON_SIZE, alignItems: 'center', paddingTop: 8 },
+  bullet: { width: 6, height: 6, borderRadius: 3 },
 });

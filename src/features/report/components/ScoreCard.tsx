@@ -6,22 +6,22 @@ import { Icon } from '../../../components/Icon';
 import { ScoreBar } from '../../../components/ScoreBar';
 import { Text } from '../../../components/Text';
 import type { ScoreSection } from '../../../reporting/reportTypes';
-import type { BuildingInput } from '../../../risk/building';
+import type { Assessment } from '../../../risk/assessment';
 import { RADII } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
 import { ScoreScene } from './ScoreScene';
 
 interface ScoreCardProps {
   score: ScoreSection;
-  input: BuildingInput;
+  assessment: Assessment;
 }
 
-export function ScoreCard({ score, input }: ScoreCardProps): ReactElement {
+export function ScoreCard({ score, assessment }: ScoreCardProps): ReactElement {
   const colors = useColors();
   const cautionColor = colors.tones.MODERATE.text;
   return (
     <Card style={styles.card}>
-      <ScoreScene score={score} input={input} />
+      <ScoreScene score={score} assessment={assessment} />
       <View style={styles.body}>
         <Text weight="500">{score.summary}</Text>
         <ScoreBar score={score.value} band={score.band} />

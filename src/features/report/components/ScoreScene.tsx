@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { BuildingDiagram } from '../../../components/BuildingDiagram';
 import { Pill } from '../../../components/Pill';
+import { ReferralMark } from '../../../components/ReferralMark';
 import { Text } from '../../../components/Text';
 import { SCENE_GROUND_RATIO } from '../../../graphics/buildingDrawing';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { ScoreSection } from '../../../reporting/reportTypes';
-import type { BuildingInput } from '../../../risk/building';
+import type { Assessment } from '../../../risk/assessment';
 import { MAX_SCORE } from '../../../risk/scoringTables';
 import { useColors } from '../../../theme/useColors';
 
@@ -15,15 +16,15 @@ const SCENE_HEIGHT = 184;
 
 interface ScoreSceneProps {
   score: ScoreSection;
-  input: BuildingInput;
+  assessment: Assessment;
 }
 
 /** The score beside the user's building. Large text makes the sky taller, not the drawing. */
-export function ScoreScene({ score, input }: ScoreSceneProps): ReactElement {
+export function ScoreScene({ score, assessment }: ScoreSceneProps): ReactElement {
   const { t, formatList, formatNumber } = useTranslator();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const { floors, structureType, irregularities, soilClass } = input;
+  const { floors, structureType, irregularities, soilClass } = assessment.input;
   const features = [
     t(`terms.structure.${structureType}`),
     t('common.floorCount', { count: floors }),
@@ -53,7 +54,7 @@ export function ScoreScene({ score, input }: ScoreSceneProps): ReactElement {
         <Text variant="label" role="heading" maxFontSizeMultiplier={1.4}>
           {score.title}
         </Text>
-        {/* The score bar below speaks the same score and band. */}
+        {/* The score bar and the referral card below speak the same content. */}
         <View aria-hidden>
           <View style={styles.numerals}>
             <Text variant="score">{score.valueText}</Text>
@@ -61,7 +62,10 @@ export function ScoreScene({ score, input }: ScoreSceneProps): ReactElement {
               /{formatNumber(MAX_SCORE)}
             </Text>
           </View>
-          <Pill label={score.bandLabel} tone={score.band} />
+          <View style={styles.pills}>
+            <Pill label={score.bandLabel} tone={score.band} />
+            {assessment.referral && <ReferralMark level={assessment.referral.level} />}
+          </View>
         </View>
       </View>
     </View>
@@ -71,6 +75,7 @@ export function ScoreScene({ score, input }: ScoreSceneProps): ReactElement {
 const styles = StyleSheet.create({
   scene: { minHeight: SCENE_HEIGHT, paddingBottom: SCENE_HEIGHT * SCENE_GROUND_RATIO + 12 },
   diagram: { position: 'absolute', bottom: 0, start: 0 },
-  text: { width: '54%', paddingStart: 20, paddingTop: 20 },
-  numerals: { flexDirection: 'row', alignItems: 'baseline', gap: 4, marginBottom: 4 },
+  text: { width: '54%', paddingStart: 20, paddingTop: 18 },
+  pills: { gap: 6 },
+  numerals: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
 });

@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { DeleteBuildingSheet } from '../../../components/DeleteBuildingSheet';
@@ -30,7 +30,7 @@ export function ReportScreen({
 
   const leaveReport = (): void => {
     setIsDeleted(true);
-    navigation.dispatch(StackActions.popToTop());
+    navigation.goBack();
   };
   return (
     <>

@@ -1,17 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
 import { Disclosure } from '../../../components/Disclosure';
+import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import type { ReportModel } from '../../../reporting/reportTypes';
 import { useColors } from '../../../theme/useColors';
 
-export function AnswersCard({ answers }: { answers: ReportModel['answers'] }): ReactElement {
+export function AnswersRow({ answers }: { answers: ReportModel['answers'] }): ReactElement {
   const colors = useColors();
+  const summary = (
+    <View style={styles.summary}>
+      <IconTile icon="clipboard-text-outline" />
+      <Text variant="rowTitle" weight="500" style={styles.text}>
+        {answers.title}
+      </Text>
+    </View>
+  );
   return (
-    <Card style={styles.card}>
-      <Disclosure label={answers.title} summary={<Text variant="cardTitle">{answers.title}</Text>}>
+    <View style={styles.container}>
+      <Disclosure label={answers.title} summary={summary}>
         <View style={styles.rows}>
           {answers.rows.map(({ key, label, value, isAssumed }) => (
             <View key={key} accessible style={styles.row}>
@@ -30,13 +38,14 @@ export function AnswersCard({ answers }: { answers: ReportModel['answers'] }): R
           ))}
         </View>
       </Disclosure>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 10 },
-  rows: { gap: 10, paddingBottom: 8 },
+  container: { paddingVertical: 8, paddingStart: 16, paddingEnd: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rows: { gap: 10, paddingBottom: 8, paddingEnd: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 16 },
   text: { flexShrink: 1 },
 });
