@@ -31,10 +31,7 @@ export interface BuildingRepository {
   exportRecords(onProgress?: ProgressListener): Promise<EncodedRecord[]>;
   /** Reports what `restoreRecords` would do, or throws the limit that it would exceed. */
   previewRestore(records: readonly VerifiedRecord[]): Promise<RestoreSummary>;
-  restoreRecords(
-    records: readonly VerifiedRecord[],
-    onProgress?: ProgressListener,
-  ): Promise<RestoreSummary>;
+  restoreRecords(records: readonly VerifiedRecord[], onProgress?: ProgressListener): Promise<void>;
 }
 
 export function createBuildingRepository(storage: KeyValueStorage): BuildingRepository {
@@ -88,9 +85,8 @@ export function createBuildingRepository(storage: KeyValueStorage): BuildingRepo
 
     restoreRecords: (records, onProgress) =>
       enqueueTask(async () => {
-        const { summary, changedRecords } = await planRestore(table, records);
+        const { changedRecords } = await planRestore(table, records);
         await table.write(changedRecords, onProgress);
-        return summary;
       }),
   };
 }

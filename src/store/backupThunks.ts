@@ -39,13 +39,10 @@ export function previewRestore(
   };
 }
 
-export function restoreBackup(
-  backup: Backup,
-  onProgress?: ProgressListener,
-): AppThunk<RestoreSummary> {
+export function restoreBackup(backup: Backup, onProgress?: ProgressListener): AppThunk {
   return async (dispatch, _getState, { buildingRepository }) => {
     try {
-      return await buildingRepository.restoreRecords(backup.records, onProgress);
+      await buildingRepository.restoreRecords(backup.records, onProgress);
     } finally {
       // A failure may have written some of the records.
       await dispatch(loadBuildings());

@@ -7,7 +7,7 @@ import { Text } from '../../../../components/Text';
 import { useAnnouncement } from '../../../../components/useAnnouncement';
 import { useTranslator } from '../../../../i18n/TranslatorContext';
 import type { RestorePreview } from '../../../../store/backupThunks';
-import { RestoreCounts } from './RestoreCounts';
+import { RestoreDetails } from './RestoreDetails';
 
 interface RestorePreviewContentProps {
   preview: RestorePreview;
@@ -34,19 +34,7 @@ export function RestorePreviewContent({
           {t(hasAdditions ? 'storage.restore.merge' : 'storage.restore.nothingNew')}
         </Text>
       </View>
-      <RestoreCounts summary={summary} />
-      {backup.damagedRecordCount > 0 && (
-        <Notice
-          kind="warning"
-          message={t('storage.restore.damaged', { count: backup.damagedRecordCount })}
-        />
-      )}
-      {summary.blockedBuildingCount > 0 && (
-        <Notice
-          kind="warning"
-          message={t('storage.restore.blocked', { count: summary.blockedBuildingCount })}
-        />
-      )}
+      <RestoreDetails backup={backup} summary={summary} />
       {errorMessage !== null && <Notice kind="error" message={errorMessage} />}
       {hasAdditions ? (
         <Button

@@ -6,7 +6,7 @@ import { Notice } from '../../../../components/Notice';
 import { useTranslator } from '../../../../i18n/TranslatorContext';
 import { getErrorMessage } from '../../../../store/errorMessage';
 import { OperationProgress } from './OperationProgress';
-import { RestoreCounts } from './RestoreCounts';
+import { RestoreDetails } from './RestoreDetails';
 import { RestorePreviewContent } from './RestorePreviewContent';
 import { SuccessContent } from './SuccessContent';
 import type { RestoreFlow } from './useRestore';
@@ -46,7 +46,7 @@ export function RestoreSheet({
       case 'done':
         return (
           <SuccessContent message={t('storage.restore.done')} onClose={close}>
-            <RestoreCounts summary={state.summary} />
+            <RestoreDetails {...state.preview} />
           </SuccessContent>
         );
     }

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 
-import type { RestoreSummary } from '../../../../storage/restorePlan';
 import {
   pickBackupFile,
   previewRestore,
@@ -15,7 +14,7 @@ type RestoreState =
   | { step: 'rejected'; error: unknown }
   /** `error` is that of an interrupted attempt, which can be repeated. */
   | { step: 'preview'; preview: RestorePreview; error?: unknown }
-  | { step: 'done'; summary: RestoreSummary };
+  | { step: 'done'; preview: RestorePreview };
 
 export interface RestoreFlow {
   state: RestoreState;
@@ -52,7 +51,7 @@ export function useRestore(): RestoreFlow {
     try {
       await dispatch(restoreBackup(preview.backup, showProgress));
       // The preview's counts also cover what an interrupted attempt had already written.
-      setState({ step: 'done', summary: preview.summary });
+      setState({ step: 'done', preview });
     } catch (error) {
       setState({ step: 'preview', preview, error });
     }
