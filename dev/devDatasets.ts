@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset through `require`. */
 import type { DatasetBundle } from '../src/platform/datasetAssets';
 
 // `npm run dev` writes these files from the real sources or, without them, from sampleData/.

@@ -18,6 +18,7 @@ function createAppRoot(): ComponentType {
   window.updateDeviceState = deviceStore.update;
   // Libraries read the direction when they are imported, so the app is loaded after the emulation.
   emulatePhone({ isRtl: isStoredDirectionRtl(), textScale: device.textScale });
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would be evaluated first.
   const { createPreviewApp }: typeof import('./PreviewApp') = require('./PreviewApp');
   return createPreviewApp(deviceStore, seed);
 }

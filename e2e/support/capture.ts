@@ -22,6 +22,8 @@ export async function captureScreen(
   const viewport = page.viewportSize();
   if (!viewport) throw new Error('captureScreen requires a page with a fixed viewport');
 
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
   if (isFullLength) {
     const height = viewport.height + (await measureOverflowHeight(page));

@@ -10,6 +10,7 @@ import {
 } from '../../dev/preview/previewState';
 import { createTranslator, type Translator } from '../../src/i18n/translator';
 import { captureScreen } from './capture';
+import { auditLayout } from './layoutAudit';
 import { parseVariant, type Variant } from './variant';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -31,7 +32,10 @@ interface Fixtures {
   /** Launches the app for a returning user without buildings, unless `state` says otherwise. */
   openApp: (state?: PreviewState) => Promise<void>;
   updateDevice: (changes: Partial<DeviceState>) => Promise<void>;
-  /** Writes screenshots/<variant>/<name>.png; `isFullLength` unrolls the scrolling content. */
+  /**
+   * Writes screenshots/<variant>/<name>.png and audits the layout. `isFullLength` enlarges the
+   * window to fit the scrolling content.
+   */
   capture: (name: string, options?: { isFullLength?: boolean }) => Promise<void>;
   consoleCheck: void;
 }
@@ -67,13 +71,11 @@ export const test = base.extend<VariantOption & Fixtures>({
     provide((changes) => page.evaluate((value) => window.updateDeviceState(value), changes)),
 
   capture: ({ page, variant }, provide) =>
-    provide((name, { isFullLength = false } = {}) =>
-      captureScreen(
-        page,
-        path.join(SCREENSHOT_DIRECTORY, variant.name, `${name}.png`),
-        isFullLength,
-      ),
-    ),
+    provide(async (name, { isFullLength = false } = {}) => {
+      const filePath = path.join(SCREENSHOT_DIRECTORY, variant.name, `${name}.png`);
+      await captureScreen(page, filePath, isFullLength);
+      expect.soft(await auditLayout(page), `layout defects in ${variant.name}/${name}`).toEqual([]);
+    }),
 
   consoleCheck: [
     async ({ context }, provide) => {

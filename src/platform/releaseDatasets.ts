@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset through `require`. */
 import type { DatasetBundle } from './datasetAssets';
 
 // `npm run data:build` writes these files. Without them, bundling a release fails.
