@@ -1,7 +1,7 @@
 import { ASSUMED_SOIL_CLASS, type SoilClass } from '../risk/building';
 import type { IllustrationColors } from '../theme/illustrationColors';
 import { type BuildingAppearance, drawBuilding } from './building/building';
-import { drawCloud, drawDistantBuildings, drawPavement, drawTree } from './scenery';
+import { drawCloud, drawDistantBuildings, drawTree } from './scenery';
 import {
   createDrawing,
   type Drawing,
@@ -13,7 +13,7 @@ import {
 } from './shapes';
 import { drawSoil } from './soil';
 
-export type BuildingVariant = 'scene' | 'thumbnail' | 'option';
+export type BuildingVariant = 'scene' | 'thumbnail';
 
 export interface BuildingSubject extends BuildingAppearance {
   soilClass?: SoilClass;
@@ -23,7 +23,6 @@ type Painter = (building: BuildingSubject, size: Size, colors: IllustrationColor
 
 /** The ground's share of a scene's height. Text over a scene stays above it. */
 export const SCENE_GROUND_RATIO = 0.17;
-export const OPTION_GROUND_RATIO = 0.04;
 
 /** The sky is transparent, and the left half stays empty for the score. */
 const drawScene: Painter = (building, size, colors) => {
@@ -63,19 +62,9 @@ const drawThumbnail: Painter = (building, size, colors) => {
   ];
 };
 
-const drawOption: Painter = (building, size, colors) => {
-  const groundY = size.height * (1 - OPTION_GROUND_RATIO);
-  const maxHeight = Math.min(groundY, size.width);
-  return [
-    ...drawBuilding(building, { centerX: size.width / 2, groundY, maxHeight }, colors),
-    drawPavement(size, groundY, colors),
-  ];
-};
-
 const PAINTERS: Record<BuildingVariant, Painter> = {
   scene: drawScene,
   thumbnail: drawThumbnail,
-  option: drawOption,
 };
 
 export function createBuildingDrawing(

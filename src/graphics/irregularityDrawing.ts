@@ -5,8 +5,7 @@ import { drawBlock } from './building/facades';
 import { drawRotationArrow, drawShortColumns } from './building/irregularityMarks';
 import { traceColumns } from './building/members';
 import { getRoofStyle } from './building/roofs';
-import { OPTION_GROUND_RATIO } from './buildingDrawing';
-import { drawPavement } from './scenery';
+import { drawPavement, getPavementY } from './scenery';
 import {
   type Box,
   createDrawing,
@@ -34,7 +33,7 @@ function drawElevation(
   size: Size,
   colors: IllustrationColors,
 ): Shape[] {
-  const groundY = size.height * (1 - OPTION_GROUND_RATIO);
+  const groundY = getPavementY(size);
   const maxHeight = getCenteredSquare(size).height * 1.18;
   return [
     ...drawBuilding(
@@ -42,14 +41,14 @@ function drawElevation(
       { centerX: size.width / 2, groundY, maxHeight },
       colors,
     ),
-    drawPavement(size, groundY, colors),
+    drawPavement(size, colors),
   ];
 }
 
 /** The ground floor is enlarged, because the strip of window is the thing to look for. */
 function drawShortColumnElevation(size: Size, colors: IllustrationColors): Shape[] {
   const material = colors.materials.RC_FRAME;
-  const groundY = size.height * (1 - OPTION_GROUND_RATIO);
+  const groundY = getPavementY(size);
   const square = getCenteredSquare(size);
   const frame = { ...square, y: groundY - square.height };
   const groundFloor = getSubBox(frame, 0.1, 0.67, 0.8, 0.33);
@@ -61,7 +60,7 @@ function drawShortColumnElevation(size: Size, colors: IllustrationColors): Shape
     ...getRoofStyle('RC_FRAME', 3).draw(getSubBox(frame, 0.1, 0.17, 0.8, 0.08), material),
     ...drawShortColumns(groundFloor, 3, material, colors),
     fillPaths(material.frame, traceColumns(lowerWall, 3, (lowerWall.width / 3) * 0.28)),
-    drawPavement(size, groundY, colors),
+    drawPavement(size, colors),
   ];
 }
 

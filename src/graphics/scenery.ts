@@ -49,8 +49,13 @@ export function drawDistantBuildings(box: Box, count: number, colors: Illustrati
   return fillPaths(colors.distantBuilding, silhouettes);
 }
 
-/** The short strip of ground under a form option, with its top edge at `groundY`. */
-export function drawPavement(size: Size, groundY: number, colors: IllustrationColors): Shape {
+export function getPavementY({ height }: Size): number {
+  return height * 0.96;
+}
+
+/** The short strip of ground under a form option. */
+export function drawPavement(size: Size, colors: IllustrationColors): Shape {
+  const groundY = getPavementY(size);
   const width = Math.min(size.width, size.height * 1.25);
   const box = { x: (size.width - width) / 2, y: groundY, width, height: size.height - groundY };
   return fillPaths(colors.pavement, [traceBox(box, box.height)]);

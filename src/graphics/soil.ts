@@ -38,7 +38,7 @@ function getScatteredPoint(cell: Cell, seed: number): Point {
 
 /** Solid rock: large blocks with few joints. */
 function drawRockJoints(box: Box, color: string): Shape {
-  const columnCount = Math.ceil(box.width / (box.height * 0.9));
+  const columnCount = Math.min(MAX_TEXTURE_COLUMNS, Math.ceil(box.width / (box.height * 0.9)));
   const joints = splitIntoCells(box, 1, columnCount).map((cell) => {
     const node = getPoint(cell, 0.3 + getNoise(cell) * 0.3, 0.35 + getNoise(cell, 1) * 0.3);
     return (

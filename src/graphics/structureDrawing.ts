@@ -2,8 +2,7 @@ import type { StructureType } from '../risk/building';
 import type { IllustrationColors } from '../theme/illustrationColors';
 import { drawBuilding } from './building/building';
 import { traceBeams, traceBrickJoints, traceColumns } from './building/members';
-import { OPTION_GROUND_RATIO } from './buildingDrawing';
-import { drawPavement } from './scenery';
+import { drawPavement, getPavementY } from './scenery';
 import {
   type Box,
   createDrawing,
@@ -130,7 +129,7 @@ export function createStructureDrawing(
   size: Size,
   colors: IllustrationColors,
 ): Drawing {
-  const groundY = size.height * (1 - OPTION_GROUND_RATIO);
+  const groundY = getPavementY(size);
   const scale = Math.min(groundY, size.width * 0.86);
   const centerX = size.width / 2;
   const side = scale * 0.42;
@@ -139,7 +138,7 @@ export function createStructureDrawing(
   const plot = { centerX: centerX - scale * 0.17, groundY, maxHeight: scale * 1.04 };
   return createDrawing(size, [
     ...drawBuilding(building, plot, colors),
-    drawPavement(size, groundY, colors),
+    drawPavement(size, colors),
     ...CLOSE_UP_PAINTERS[structureType](closeUp, colors),
     strokePaths(colors.outline, side * 0.11, [traceBox(closeUp, side * 0.12)]),
   ]);

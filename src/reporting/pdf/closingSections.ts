@@ -1,3 +1,4 @@
+import { isolateLtrText } from '../../i18n/bidi';
 import type { Translator } from '../../i18n/translator';
 import { buildCredits, type Credit } from '../credits';
 import type { ReportModel } from '../reportTypes';
@@ -17,7 +18,9 @@ function createCreditRow({ title, source, note, license }: Credit): PdfElement {
     createText(source, 'caption', { isIsolated: true }),
     createSecondaryText(note, 'caption'),
     license &&
-      createSecondaryText(`${license.name} · ${license.url}`, 'caption', { isIsolated: true }),
+      createSecondaryText(`${license.name} · ${isolateLtrText(license.url)}`, 'caption', {
+        isIsolated: true,
+      }),
   ]);
   return createRuled(
     createRow([{ width: 170, content: createText(title, 'label') }, details], COLUMN_GAP),

@@ -20,10 +20,11 @@ import {
   createSecondaryText,
   createStack,
   createText,
+  getTextWidth,
   type PdfElement,
 } from './layout/elements';
 import { html } from './layout/html';
-import type { Section } from './layout/pagination';
+import { attachToLastBlock, type Section } from './layout/pagination';
 import {
   COLUMN_GAP,
   createBar,
@@ -40,14 +41,14 @@ import {
 } from './parts';
 
 const THUMBNAIL_HEIGHT = 120;
-const FACTOR_COLUMN_WIDTH = 160;
+const FACTOR_COLUMN_WIDTH = 166;
 
 function createName({ letter, report }: ComparedBuilding, variant: 'strong' | 'label'): PdfElement {
-  const letterText = createText(letter, variant, { color: COLORS.primary });
-  return createRow(
-    [{ width: 11, content: letterText }, createText(report.name, variant, { isIsolated: true })],
-    5,
-  );
+  const letterText = createText(letter, 'caption', { color: COLORS.card, align: 'center' });
+  const badge = createPanel(letterText, { background: COLORS.text, paddingX: 0, paddingY: 0 });
+  const name = createText(report.name, variant, { isIsolated: true });
+  // The stack keeps the badge from stretching beside a name of several lines.
+  return createRow([{ width: 18, content: createStack([badge]) }, name], 6);
 }
 
 function createThumbnail({ input }: Assessment): PdfElement {
@@ -68,7 +69,10 @@ function createBuildingCard(building: ComparedBuilding, { t }: Translator): PdfE
       createThumbnail(building.assessment),
       createRow(
         [
-          { width: 56, content: createText(score.valueText, 'title') },
+          {
+            width: getTextWidth(score.valueText, 'title'),
+            content: createText(score.valueText, 'title'),
+          },
           createPill(score.bandLabel, score.band, 'label'),
         ],
         2,
@@ -126,7 +130,7 @@ function createDifferencesSection({ differences }: ComparisonModel): Section {
   });
   return {
     heading: createHeading(differences.title),
-    blocks: rows.length > 0 ? rows : [createParagraph(differences.emptyMessage)],
+    blocks: [rows.length > 0 ? createStack(rows) : createParagraph(differences.emptyMessage)],
   };
 }
 
@@ -148,8 +152,8 @@ function createFactorsSection({ buildings, factors }: ComparisonModel, { t }: Tr
   ]);
   const rows = factors.rows.map(({ icon, label, cells }) => {
     const factor = createRow(
-      [createIconTile(icon, 'NEUTRAL'), createText(label, 'strong')],
-      10,
+      [createIconTile(icon, 'NEUTRAL'), createText(label, 'label')],
+      8,
       'center',
     );
     const columns = [
@@ -160,7 +164,7 @@ function createFactorsSection({ buildings, factors }: ComparisonModel, { t }: Tr
   });
   return {
     heading: createHeading(factors.title, header),
-    blocks: [createStack([...rows, createNote(factors.hint)])],
+    blocks: attachToLastBlock(rows, createNote(factors.hint)),
   };
 }
 

@@ -7,7 +7,6 @@ import {
   COLORS,
   type Column,
   createFixed,
-  createGrid,
   createPanel,
   createRow,
   createRuled,
@@ -108,7 +107,12 @@ export function createReasonList({ tone }: ReportNotice, reasons: string[]): Pdf
   const bullets = reasons.map((reason) =>
     createBullet(reason, isCompact ? 'caption' : 'body', { color: COLORS.tones[tone].text }),
   );
-  return createGrid(bullets, isCompact ? 2 : 1, 2, 16);
+  if (!isCompact) return createStack(bullets, 2);
+  const middleIndex = Math.ceil(bullets.length / 2);
+  return createRow(
+    [createStack(bullets.slice(0, middleIndex), 2), createStack(bullets.slice(middleIndex), 2)],
+    16,
+  );
 }
 
 export function createCaution(

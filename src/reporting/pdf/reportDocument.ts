@@ -8,7 +8,7 @@ import { createParagraph, createShortSection } from './parts';
 import {
   createCostSection,
   createQuestionsSection,
-  createRecommendationsSection,
+  createRecommendationSections,
 } from './report/actionSections';
 import {
   createAnswersSection,
@@ -19,7 +19,7 @@ import {
   createCodeSection,
   createEarthquakeSection,
   createSiteNoticeSection,
-  createZoneSection,
+  createZoneSections,
 } from './report/contextSections';
 import { createCover } from './report/cover';
 import { createFaultSection } from './report/faultSection';
@@ -42,9 +42,9 @@ export function renderReportHtml(
         createFaultSection(assessment, datasets, translator),
         createSiteNoticeSection(model, translator),
         createEarthquakeSection(model.earthquakes),
-        createZoneSection(model.zone),
+        ...createZoneSections(model.zone),
         createCodeSection(model.code),
-        createRecommendationsSection(model.actions),
+        ...createRecommendationSections(model.actions),
         createCostSection(model.actions),
         createShortSection(model.contacts.title, model.contacts.paragraphs.map(createParagraph)),
         createQuestionsSection(translator),

@@ -23,7 +23,7 @@ const HEADER_HEIGHT = 46;
 const FOOTER_HEIGHT = 36;
 const LOGO_SIZE = 24;
 /** Absorbs a system font that wraps one more line than estimated. */
-const RESERVED_HEIGHT = 18;
+const RESERVED_HEIGHT = 24;
 
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PADDING.side;
 export const CONTENT_HEIGHT =
@@ -81,7 +81,7 @@ function createFooter(page: number, pageCount: number, { t }: Translator): PdfEl
   const pageNumber = t('pdf.pageNumber', { page, pageCount });
   return createRow(
     [
-      createSecondaryText(t('common.disclaimerTitle'), 'caption'),
+      createSecondaryText(t('pdf.footer'), 'caption'),
       { width: 160, content: createSecondaryText(pageNumber, 'caption', { align: 'end' }) },
     ],
     16,

@@ -17,7 +17,6 @@ type OptionalElement = PdfElement | false | null;
 export const COLORS = LIGHT_COLORS;
 
 const TEXT_STYLES = {
-  score: { size: 72, lineHeight: 76, isBold: true },
   title: { size: 28, lineHeight: 36, isBold: true },
   heading: { size: 18, lineHeight: 26, isBold: true },
   lead: { size: 14, lineHeight: 20, isBold: true },

@@ -21,11 +21,16 @@ interface Plan {
 }
 
 const SECTION_GAP = 26;
-/** Splitting a section is as bad as leaving 30% of a page empty. */
-const SPLIT_COST = 0.3 ** 2;
+/** Splitting a section is as bad as leaving 40% of a page empty. */
+const SPLIT_COST = 0.4 ** 2;
 const PAGE_COST = 0.3;
 /** The last page may be this empty at no cost. */
 const FREE_LAST_PAGE_SLACK = 0.45;
+
+/** Keeps a note or a total on the same page as the row before it. */
+export function attachToLastBlock(blocks: PdfElement[], trailer: PdfElement): PdfElement[] {
+  return [...blocks.slice(0, -1), createStack([...blocks.slice(-1), trailer])];
+}
 
 function measureBlocks(sections: Section[], width: number): Block[] {
   return sections.flatMap(({ heading, blocks }) => {

@@ -6,7 +6,7 @@ const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[frtIİ()/-]/u, 0.41],
   [/[mwMW@%жмшщыюфЖМШЩЫЮФ]/u, 0.92],
   [/[acsekvxyzасезгтхук]/u, 0.55],
-  [/[\u0600-\u06ff]/u, 0.52],
+  [/[\u0600-\u06ff]/u, 0.58],
   [/\p{Lu}/u, 0.72],
   [/[\p{Ll}\p{Nd}\u0021-\u00ff–“”]/u, 0.62],
   [/\p{Extended_Pictographic}/u, 1.3],
@@ -40,6 +40,7 @@ export function estimateTextWidth(text: string, { size, isBold }: Font): number 
 
 /** Wraps `text` as a browser does, breaking a run only when it is wider than `maxWidth`. */
 export function estimateLineCount(text: string, font: Font, maxWidth: number): number {
+  if (estimateTextWidth(text, font) <= maxWidth) return 1;
   let lineCount = 1;
   let lineWidth = 0;
   for (const run of text.match(UNBREAKABLE_RUN) ?? []) {

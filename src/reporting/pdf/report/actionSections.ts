@@ -11,7 +11,7 @@ import {
   createText,
   type PdfElement,
 } from '../layout/elements';
-import type { Section } from '../layout/pagination';
+import { attachToLastBlock, type Section } from '../layout/pagination';
 import {
   COLUMN_GAP,
   createCost,
@@ -45,18 +45,15 @@ export function createActionRow({ icon, tone, title, body, cost, actor }: Action
   );
 }
 
-export function createRecommendationsSection({ title, groups, note }: ActionsSection): Section {
-  const blocks = groups.flatMap((group) => {
-    const groupTitle = addTopMargin(createText(group.title, 'lead', { color: COLORS.primary }), 10);
-    return group.actions.map((action) =>
-      createStack([
-        action === group.actions[0] && groupTitle,
-        createActionRow(action),
-        action === groups.at(-1)?.actions.at(-1) && createNote(note),
-      ]),
-    );
+export function createRecommendationSections({ title, groups, note }: ActionsSection): Section[] {
+  return groups.map((group, index) => {
+    const groupTitle = createText(group.title, 'lead', { color: COLORS.primary });
+    const rows = group.actions.map(createActionRow);
+    return {
+      heading: createStack([index === 0 && createHeading(title), groupTitle], 6),
+      blocks: index === groups.length - 1 ? attachToLastBlock(rows, createNote(note)) : rows,
+    };
   });
-  return { heading: createHeading(title), blocks };
 }
 
 export function createCostSection({ costTitle, costBands }: ActionsSection): Section {

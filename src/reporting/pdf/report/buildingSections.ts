@@ -11,7 +11,7 @@ import {
   EMPTY_ELEMENT,
   type PdfElement,
 } from '../layout/elements';
-import type { Section } from '../layout/pagination';
+import { attachToLastBlock, type Section } from '../layout/pagination';
 import {
   COLUMN_GAP,
   createBar,
@@ -42,8 +42,8 @@ function createFactorColumns(
   return [
     factor,
     { width: 132, content: value },
-    { width: 104, content: subScore },
-    { width: 64, content: weight },
+    { width: 96, content: subScore },
+    { width: 78, content: weight },
   ];
 }
 
@@ -77,7 +77,7 @@ export function createFactorsSection({ factors, score }: ReportModel, { t }: Tra
   ];
   return {
     heading: createHeading(factors.title, createTableHeader(header)),
-    blocks: [createStack([...factors.rows.map(createFactorRow), createValueCards(totals)])],
+    blocks: attachToLastBlock(factors.rows.map(createFactorRow), createValueCards(totals)),
   };
 }
 

@@ -54,11 +54,10 @@ export function createEarthquakeSection({
   ]);
 }
 
-export function createZoneSection({ title, values, note }: ZoneSection): Section {
-  return createShortSection(
-    title,
-    values.length > 0 ? [createValueCards(values), createNote(note)] : [createParagraph(note)],
-  );
+/** An excluded zone has no section, because its factor row gives the reason. */
+export function createZoneSections({ title, values, note }: ZoneSection): Section[] {
+  if (values.length === 0) return [];
+  return [createShortSection(title, [createValueCards(values), createNote(note)])];
 }
 
 function createYearMarker({ markerLabel, markerRatio }: CodeTimeline): PdfElement {

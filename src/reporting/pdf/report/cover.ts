@@ -9,7 +9,6 @@ import type { ActionRow, ReportModel, ScoreSection } from '../../reportTypes';
 import { CONTENT_HEIGHT, CONTENT_WIDTH } from '../layout/document';
 import { renderDrawing } from '../layout/drawingSvg';
 import {
-  addTopMargin,
   COLORS,
   createFixed,
   createRow,
@@ -23,9 +22,21 @@ import { html } from '../layout/html';
 import { createCaution, createHeading, createNotice, createPill, createReasonList } from '../parts';
 import { createActionRow } from './actionSections';
 
-const MAX_SCENE_HEIGHT = 300;
-const MIN_SCENE_HEIGHT = 170;
+interface Spacing {
+  sceneHeight: number;
+  gap: number;
+}
+
+/** In order of preference. */
+const SPACINGS: Spacing[] = [
+  { sceneHeight: 300, gap: 20 },
+  { sceneHeight: 270, gap: 17 },
+  { sceneHeight: 240, gap: 15 },
+  { sceneHeight: 200, gap: 12 },
+];
+const TIGHTEST_SPACING: Spacing = { sceneHeight: 165, gap: 9 };
 const SCENE_PADDING = 28;
+const SCORE_HEIGHT = 78;
 
 export interface Cover {
   element: PdfElement;
@@ -33,23 +44,19 @@ export interface Cover {
   remainingReasons: string[];
 }
 
-function createScore(score: ScoreSection, { isRtl, formatNumber }: Translator): PdfElement {
-  const maximumText = `/${formatNumber(MAX_SCORE)}`;
-  const numerals = [
-    {
-      width: getTextWidth(score.valueText, 'score'),
-      content: createText(score.valueText, 'score', { align: isRtl ? 'end' : 'start' }),
-    },
-    {
-      width: getTextWidth(maximumText, 'heading'),
-      content: addTopMargin(createSecondaryText(maximumText, 'heading', { isIsolated: true }), 42),
-    },
-  ];
+function createScore(score: ScoreSection, { formatNumber }: Translator): PdfElement {
+  const maximumStyle = `font-size:20px;line-height:1;font-weight:400;color:${COLORS.secondaryText};padding-left:6px`;
   // "59/100" reads left to right in every language.
-  const numeralRow = createRow(isRtl ? numerals.reverse() : numerals, 0);
+  const numerals = html`<p
+    style="font-size:72px;line-height:${SCORE_HEIGHT}px;font-weight:700;color:${COLORS.text}"
+  >
+    <span dir="ltr"
+      >${score.valueText}<span style="${maximumStyle}">/${formatNumber(MAX_SCORE)}</span></span
+    >
+  </p>`;
   return createStack([
     createText(score.title, 'lead'),
-    numeralRow,
+    createFixed(numerals, SCORE_HEIGHT),
     createPill(score.bandLabel, score.band, 'lead'),
   ]);
 }
@@ -140,7 +147,7 @@ export function createCover(
   const subtitle = [model.countryName, formatCoordinates(input), model.date].join(' · ');
   const isLongName = getTextWidth(model.name, 'title') > CONTENT_WIDTH;
   const score = createScore(model.score, translator);
-  const createPage = (sceneHeight: number, reasonCount: number): PdfElement =>
+  const createPage = ({ sceneHeight, gap }: Spacing, reasonCount: number): PdfElement =>
     createStack(
       [
         createStack([
@@ -154,16 +161,16 @@ export function createCover(
         createFirstActions(model.actions.firstTitle, model.actions.first),
         createText(model.disclaimer, 'label'),
       ],
-      14,
+      gap,
     );
-  const getSpareHeight = (reasonCount: number): number =>
-    CONTENT_HEIGHT - createPage(MIN_SCENE_HEIGHT, reasonCount)(CONTENT_WIDTH).height;
+  const isFitting = (spacing: Spacing, reasonCount: number): boolean =>
+    createPage(spacing, reasonCount)(CONTENT_WIDTH).height <= CONTENT_HEIGHT;
 
   let reasonCount = model.referral.reasons.length;
-  while (reasonCount > 0 && getSpareHeight(reasonCount) < 0) reasonCount -= 1;
-  const sceneHeight = MIN_SCENE_HEIGHT + Math.max(0, getSpareHeight(reasonCount));
+  while (reasonCount > 0 && !isFitting(TIGHTEST_SPACING, reasonCount)) reasonCount -= 1;
+  const spacing = SPACINGS.find((candidate) => isFitting(candidate, reasonCount));
   return {
-    element: createPage(Math.min(MAX_SCENE_HEIGHT, sceneHeight), reasonCount),
+    element: createPage(spacing ?? TIGHTEST_SPACING, reasonCount),
     remainingReasons: model.referral.reasons.slice(reasonCount),
   };
 }

@@ -16,6 +16,7 @@ import {
   createRow,
   createStack,
   createText,
+  getTextWidth,
   type PdfElement,
 } from '../layout/elements';
 import { type Html, html } from '../layout/html';
@@ -48,15 +49,24 @@ function renderShape(shape: MapShape): Html {
 }
 
 function renderLabel(text: string, { x, y }: Point): Html {
-  return html`<text
-    x="${x}"
-    y="${y + 4}"
-    text-anchor="middle"
-    font-size="11"
-    font-weight="600"
-    fill="${COLORS.text}"
-    >${text}</text
-  >`;
+  const width = getTextWidth(text, 'label') + 6;
+  return html`<rect
+      x="${x - width / 2}"
+      y="${y - 8}"
+      width="${width}"
+      height="16"
+      rx="8"
+      fill="${COLORS.card}"
+    />
+    <text
+      x="${x}"
+      y="${y + 4}"
+      text-anchor="middle"
+      font-size="11"
+      font-weight="600"
+      fill="${COLORS.text}"
+      >${text}</text
+    >`;
 }
 
 function renderBuildingMarker({ x, y }: Point): Html {

@@ -43,9 +43,9 @@ function createFaultRow(
   const direction = getCompassDirection(assessment.input, fault.closestPoint);
   const columns = [
     createText(name, variant, { isIsolated: true }),
-    { width: 250, content: createSecondaryText(details.join(' · '), 'caption') },
+    { width: 220, content: createSecondaryText(details.join(' · '), 'caption') },
     {
-      width: 112,
+      width: 106,
       content: createSecondaryText(translator.t(`terms.direction.${direction}`), 'caption'),
     },
     { width: 96, content: createText(distance ?? '', variant, { align: 'end' }) },
