@@ -59,6 +59,8 @@ export function BuildingForm({ building, location }: BuildingFormProps): ReactEl
   );
 
   // A new form has the button at its end, so that the user passes the optional warning signs.
+  const hasFailed = datasetsState.status === 'failed' || saveState.status === 'failed';
+  const isSubmitPinned = building !== undefined || hasFailed;
   const submitSection = (
     <SubmitSection
       label={t(building ? 'form.saveAndAnalyse' : 'form.analyse')}
@@ -74,7 +76,7 @@ export function BuildingForm({ building, location }: BuildingFormProps): ReactEl
       header={
         <ScreenHeader title={t('form.title')} subtitle={building ? undefined : t('form.step')} />
       }
-      footer={building && submitSection}
+      footer={isSubmitPinned && submitSection}
     >
       <FormProvider {...form}>
         <KeyboardAwareScrollView
@@ -90,13 +92,14 @@ export function BuildingForm({ building, location }: BuildingFormProps): ReactEl
               location={location}
               countryCode={countryCode}
               resolution={resolution}
+              isResolving={datasetsState.status === 'loading'}
             />
             <SoilCard ref={createSectionRef('soil')} />
             <StructureCard ref={createSectionRef('structure')} />
             <RegularityCard ref={createSectionRef('regularity')} />
             <WarningSignsCard />
             <NotesCard ref={createSectionRef('notes')} />
-            {!building && (
+            {!isSubmitPinned && (
               <View style={[styles.submit, { marginBottom: getBottomMargin(insets.bottom) }]}>
                 {submitSection}
               </View>

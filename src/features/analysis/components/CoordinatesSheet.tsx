@@ -10,7 +10,7 @@ import type { Coordinates } from '../../../geo/types';
 import { isolateLtrText } from '../../../i18n/bidi';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 
-const EXAMPLE_COORDINATES = '41.0082, 28.9784';
+const EXAMPLE_COORDINATES = '41.0082,\u00a028.9784';
 
 interface CoordinatesSheetProps {
   isVisible: boolean;

@@ -5,8 +5,8 @@ import { ListSheet } from '../../../components/ListSheet';
 import { OptionRow } from '../../../components/OptionRow';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
+import { createSearch } from '../../../i18n/search';
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { listCountries, searchCountries } from '../countrySearch';
 
 interface CountrySheetProps {
   selectedCode: string | null;
@@ -22,12 +22,11 @@ export function CountrySheet({
   onSelect,
   onClose,
 }: CountrySheetProps): ReactElement {
-  const translator = useTranslator();
-  const { t } = translator;
+  const { t, getCountryCodes, getCountryName } = useTranslator();
   const [query, setQuery] = useState('');
-  const countries = useMemo(
-    () => listCountries(candidateCodes, translator),
-    [candidateCodes, translator],
+  const searchCountries = useMemo(
+    () => createSearch([...new Set([...candidateCodes, ...getCountryCodes()])], getCountryName),
+    [candidateCodes, getCountryCodes, getCountryName],
   );
 
   return (
@@ -36,11 +35,11 @@ export function CountrySheet({
       title={t('form.country.label')}
       onClose={onClose}
       header={<CountrySearchField onQueryChange={setQuery} />}
-      items={searchCountries(countries, query)}
-      getKey={({ code }) => code}
-      renderItem={({ code, name }) => (
+      items={searchCountries(query)}
+      getKey={(code) => code}
+      renderItem={(code) => (
         <OptionRow
-          label={name}
+          label={getCountryName(code)}
           description={candidateCodes.includes(code) ? t('form.country.likely') : undefined}
           isSelected={code === selectedCode}
           onPress={() => onSelect(code)}

@@ -18,6 +18,7 @@ interface LocationCardProps extends SectionProps {
   location: BuildingLocation;
   countryCode: string | null;
   resolution: CountryResolution | null;
+  isResolving: boolean;
 }
 
 export function LocationCard({
@@ -25,11 +26,13 @@ export function LocationCard({
   location,
   countryCode,
   resolution,
+  isResolving,
 }: LocationCardProps): ReactElement {
   const { t, formatCoordinates, getCountryName } = useTranslator();
   const navigation = useNavigation();
   const { setValue, errorMessage } = useBuildingField('countryCode');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const placeholder = t(isResolving ? 'common.loading' : 'form.country.choose');
 
   return (
     <View ref={ref}>
@@ -44,7 +47,7 @@ export function LocationCard({
         <ListRow
           icon="earth"
           title={t('form.country.label')}
-          value={countryCode ? getCountryName(countryCode) : t('form.country.choose')}
+          value={countryCode ? getCountryName(countryCode) : placeholder}
           onPress={() => setIsSheetVisible(true)}
         />
         {countryCode === null && (resolution || errorMessage) && (

@@ -1,12 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { StructureDiagram } from '../../../components/StructureDiagram';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { STRUCTURE_TYPES } from '../../../risk/building';
+import { RADII } from '../../../theme/layout';
+import { useColors } from '../../../theme/useColors';
 import { useBuildingField } from '../hooks/useBuildingField';
 import { OptionTile } from './OptionTile';
 import { QuestionCard, type SectionProps } from './QuestionCard';
@@ -25,6 +28,7 @@ function useColumnCount(labels: string[]): 2 | 3 {
 
 export function StructureCard({ ref }: SectionProps): ReactElement {
   const { t } = useTranslator();
+  const colors = useColors();
   const { value, setValue, errorMessage } = useBuildingField('structureType');
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const columnCount = useColumnCount(STRUCTURE_TYPES.map((type) => t(`terms.structure.${type}`)));
@@ -60,12 +64,16 @@ export function StructureCard({ ref }: SectionProps): ReactElement {
           </View>
         ))}
         <View style={[cellStyle, styles.fill]}>
-          <Button
-            variant="tonal"
-            label={t('form.structure.unsure')}
+          <Touchable
+            aria-label={t('form.structure.unsure')}
             onPress={() => setIsHelpVisible(true)}
-            style={styles.fill}
-          />
+            style={[styles.unsureButton, { backgroundColor: colors.field }]}
+          >
+            <Icon name="home-search-outline" size={28} color={colors.primary} />
+            <Text variant="label" isCentered>
+              {t('form.structure.unsure')}
+            </Text>
+          </Touchable>
         </View>
       </View>
       {value !== null && (
@@ -94,5 +102,13 @@ const styles = StyleSheet.create({
   cell: { padding: CELL_PADDING },
   fill: { flexGrow: 1 },
   tile: { flexGrow: 1, gap: 4, paddingHorizontal: 3, paddingTop: 14, paddingBottom: 8 },
+  unsureButton: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 8,
+    borderRadius: RADII.control,
+  },
   mark: { position: 'absolute', top: 3, end: 3 },
 });

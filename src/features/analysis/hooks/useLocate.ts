@@ -5,20 +5,24 @@ import type { Coordinates } from '../../../geo/types';
 import type { MapCamera, MapOverlays } from '../../../graphics/map/types';
 import type { BuildingLocation } from '../../../risk/building';
 import { useDeviceLocation } from '../../../services/useDeviceLocation';
+import { useTimeout } from '../../../services/useTimeout';
 import type { RecoveryAction } from '../locatePresentation';
-import { getGpsStatus, type LocateStatus } from '../locateStatus';
-import { useFixTimeout } from './useFixTimeout';
+import { FIX_TIMEOUT_MS, getGpsStatus, type LocateStatus } from '../locateStatus';
 import { useLocateCamera } from './useLocateCamera';
 
 interface Locate {
   status: LocateStatus;
   camera: MapCamera;
   overlays: MapOverlays;
-  dropPin: (coordinates: Coordinates) => void;
-  /** Also moves the map, for a pin that may lie outside the view. */
-  dropAndShowPin: (coordinates: Coordinates) => void;
+  setCamera: (camera: MapCamera) => void;
+  dropPressedPin: (coordinates: Coordinates) => void;
+  dropTypedPin: (coordinates: Coordinates) => void;
   returnToGps: () => void;
   runRecoveryAction: (action: RecoveryAction) => void;
+}
+
+function createPin({ lat, lon }: Coordinates): BuildingLocation {
+  return { lat, lon, accuracyM: null };
 }
 
 /** The location being chosen: the live fix, unless there is a pin, which also stops the watch. */
@@ -29,16 +33,15 @@ export function useLocate(initialLocation: BuildingLocation | undefined): Locate
 
   const watch = deviceLocation.state.status === 'watching' ? deviceLocation.state : null;
   const fix = watch?.fix ?? undefined;
-  const hasTimedOut = useFixTimeout(isActive && watch ? watch.watchId : null);
-  const { camera, centerOn, followFix } = useLocateCamera(initialLocation, pin ? undefined : fix);
+  const hasTimedOut = useTimeout(isActive && watch ? watch.watchId : null, FIX_TIMEOUT_MS);
+  const { camera, setCamera, centerOn, zoomToward, followFix } = useLocateCamera(
+    initialLocation,
+    pin ? undefined : fix,
+  );
   const overlays = useMemo(
     () => ({ devicePosition: fix, droppedPin: pin ?? undefined }),
     [fix, pin],
   );
-
-  function dropPin({ lat, lon }: Coordinates): void {
-    setPin({ lat, lon, accuracyM: null });
-  }
 
   return {
     status: pin
@@ -46,10 +49,14 @@ export function useLocate(initialLocation: BuildingLocation | undefined): Locate
       : getGpsStatus(deviceLocation.state, hasTimedOut),
     camera,
     overlays,
-    dropPin,
-    dropAndShowPin: (coordinates) => {
-      dropPin(coordinates);
-      centerOn({ ...coordinates, accuracyM: null });
+    setCamera,
+    dropPressedPin: (coordinates) => {
+      setPin(createPin(coordinates));
+      zoomToward(coordinates);
+    },
+    dropTypedPin: (coordinates) => {
+      setPin(createPin(coordinates));
+      centerOn(createPin(coordinates));
     },
     returnToGps: () => {
       setPin(null);

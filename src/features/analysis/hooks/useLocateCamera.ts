@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { Coordinates } from '../../../geo/types';
 import type { MapCamera } from '../../../graphics/map/types';
 import { WORLD_CAMERA } from '../../../graphics/map/viewport';
 import type { BuildingLocation } from '../../../risk/building';
@@ -8,10 +9,16 @@ import { isAccurate } from '../locateStatus';
 const STREET_RADIUS_KM = 0.1;
 /** The view's radius as a multiple of the accuracy radius. */
 const ACCURACY_MARGIN = 2.5;
+/** In a wider view a fingertip covers several streets, so a pressed pin needs a second press. */
+const MAX_PIN_RADIUS_KM = 2;
+const PIN_ZOOM_FACTOR = 8;
 
 interface LocateCamera {
   camera: MapCamera;
+  setCamera: (camera: MapCamera) => void;
   centerOn: (location: BuildingLocation) => void;
+  /** Zooms in one step on `center`, unless the view is already at street level. */
+  zoomToward: (center: Coordinates) => void;
   /** Centres the map on the next fix, as if it were the first. */
   followFix: () => void;
 }
@@ -41,7 +48,12 @@ export function useLocateCamera(
 
   return {
     camera,
+    setCamera,
     centerOn: (location) => setCamera(createCamera(location)),
+    zoomToward: (center) => {
+      if (camera.radiusKm <= MAX_PIN_RADIUS_KM) return;
+      setCamera({ center, radiusKm: camera.radiusKm / PIN_ZOOM_FACTOR });
+    },
     followFix: () => setCenteredFix(null),
   };
 }

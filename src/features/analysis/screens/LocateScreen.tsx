@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type RouteProp, StackActions, useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,9 @@ import { CoordinatesSheet } from '../components/CoordinatesSheet';
 import { LocatePanel } from '../components/LocatePanel';
 import { useLocate } from '../hooks/useLocate';
 
-type LocateScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Locate']>;
+interface LocateScreenProps {
+  route: RouteProp<Pick<ReactNavigation.RootParamList, 'Locate'>>;
+}
 
 /** With an `initialLocation`, the screen lies over the form and returns the new location to it. */
 export function LocateScreen({ route }: LocateScreenProps): ReactElement {
@@ -36,12 +38,12 @@ export function LocateScreen({ route }: LocateScreenProps): ReactElement {
 
   function handleLongPress(coordinates: Coordinates): void {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-    locate.dropPin(coordinates);
+    locate.dropPressedPin(coordinates);
   }
 
   function handleCoordinates(coordinates: Coordinates): void {
     setIsSheetVisible(false);
-    locate.dropAndShowPin(coordinates);
+    locate.dropTypedPin(coordinates);
   }
 
   function confirmLocation(location: BuildingLocation): void {
@@ -59,6 +61,7 @@ export function LocateScreen({ route }: LocateScreenProps): ReactElement {
         overlays={locate.overlays}
         padding={mapPadding}
         isInteractive
+        onCameraChange={locate.setCamera}
         onLongPress={handleLongPress}
         accessibilityLabel={t('locate.mapLabel')}
       />
