@@ -3,7 +3,7 @@ import sources from '../../docs/codeTimelines/sources.json';
 import { MIN_CONSTRUCTION_YEAR } from '../risk/building';
 import { CODE_LEVELS } from '../risk/site';
 import { getCodeMilestones, hasCodeTimeline } from './codeTimelines';
-import timelines from './codeTimelines.json';
+import timelines from './codeMilestones.json';
 
 const COUNTRY_CODES = Object.keys(timelines).filter(hasCodeTimeline);
 

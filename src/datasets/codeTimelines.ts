@@ -1,11 +1,11 @@
 import type { CodeMilestone } from '../risk/site';
-import type timelineTable from './codeTimelines.json';
+import type timelineTable from './codeMilestones.json';
 
 export type TimelineCountryCode = keyof typeof timelineTable;
 
 function loadTimelines(): Record<TimelineCountryCode, CodeMilestone[]> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would evaluate the table at start-up
-  return require('./codeTimelines.json');
+  // An import would evaluate the table at start-up.
+  return require('./codeMilestones.json');
 }
 
 export function hasCodeTimeline(countryCode: string): countryCode is TimelineCountryCode {

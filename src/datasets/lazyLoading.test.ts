@@ -11,9 +11,9 @@ jest.mock('@rapideditor/country-coder', () => {
   return jest.requireActual('@rapideditor/country-coder');
 });
 
-jest.mock('./codeTimelines.json', () => {
+jest.mock('./codeMilestones.json', () => {
   (mockLoadedModules ??= []).push('timelines');
-  return jest.requireActual('./codeTimelines.json');
+  return jest.requireActual('./codeMilestones.json');
 });
 
 it('evaluates the country library and the timeline table only at their first use', () => {
