@@ -68,19 +68,23 @@ test('history and an earlier assessment', async ({ page, t, openApp, capture }) 
   await capture('report-earlier');
 });
 
-for (const [storageRead, name] of [
-  ['pending', 'history-loading'],
-  ['failing', 'history-failed'],
-] as const) {
-  test(name, async ({ page, t, openApp, updateDevice, capture }) => {
-    await openApp({ buildings: ['avcilar'] });
-    await openReport(page, 'avcilar');
-    await updateDevice({ storageRead });
-    await pressButton(page, t('history.title'));
-    await expect(page.getByRole('heading', { name: t('history.title') })).toBeVisible();
-    await capture(name);
-  });
-}
+test('history while loading', async ({ page, t, openApp, updateDevice, capture }) => {
+  await openApp({ buildings: ['avcilar'] });
+  await openReport(page, 'avcilar');
+  await updateDevice({ storageRead: 'pending' });
+  await pressButton(page, t('history.title'));
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await capture('history-loading');
+});
+
+test('history after a failed read', async ({ page, t, openApp, updateDevice, capture }) => {
+  await openApp({ buildings: ['avcilar'] });
+  await openReport(page, 'avcilar');
+  await updateDevice({ storageRead: 'failing' });
+  await pressButton(page, t('history.title'));
+  await expect(page.getByText(t('report.loadFailed'))).toBeVisible();
+  await capture('history-failed');
+});
 
 test('an assessment that is no longer stored', async ({ page, t, openApp, capture }) => {
   await openApp({ buildings: ['avcilar'] });

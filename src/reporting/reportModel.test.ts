@@ -71,6 +71,12 @@ describe('the cautions beside the score', () => {
     expect(buildReport({ site }).score.cautions).toEqual([expect.stringMatching(/may be too low/)]);
   });
 
+  it('say that an older building may be weaker where the rules are unknown', () => {
+    expect(buildReport({ site: { codeMilestones: null } }).score.cautions).toEqual([
+      expect.stringContaining('may be weaker than its score suggests'),
+    ]);
+  });
+
   it('give the range of scores for assumed soil', () => {
     const { score } = buildReport({ input: { soilClass: 'ZD', isSoilAssumed: true } });
 

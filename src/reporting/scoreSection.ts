@@ -28,7 +28,7 @@ function summarizeDrivers(assessment: AssessmentResult, translator: Translator):
 }
 
 function listCautions(assessment: AssessmentResult, { t }: Translator): string[] {
-  const { score, referral, siteNotices, earthquakes, input, factors } = assessment;
+  const { score, referral, siteNotices, earthquakes, code, input, factors } = assessment;
   const isBelowHigh = score < BAND_RANGES.HIGH.min;
   const isFaultUnmapped = siteNotices.includes('NO_MAPPED_FAULT');
   const hasUncountedSource =
@@ -38,6 +38,7 @@ function listCautions(assessment: AssessmentResult, { t }: Translator): string[]
   if (isBelowHigh && referral) cautions.push(t('report.caution.referral'));
   if (hasUncountedSource) cautions.push(t('report.caution.hiddenHazard'));
   else if (isFaultUnmapped) cautions.push(t('report.caution.noMappedFault'));
+  if (isBelowHigh && !code) cautions.push(t('report.caution.unknownCode'));
   if (input.isSoilAssumed) {
     cautions.push(t('report.caution.soilRange', { ...getSoilScoreRange(factors) }));
   }

@@ -121,6 +121,7 @@ describe('an earlier assessment', () => {
     await pressButton(app, 'Open the latest report');
 
     expect(await screen.findByRole('img', { name: /^Risk score 34 / })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
 
   it('says so when it is no longer stored', async () => {

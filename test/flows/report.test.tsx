@@ -50,7 +50,7 @@ describe('the report of a low-scoring building with a soft storey', () => {
     const app = await renderReport(input);
     expect(screen.queryByText('Fix tall furniture to the wall')).not.toBeOnTheScreen();
 
-    await pressButton(app, '7 more recommendations');
+    await pressButton(app, '7 more actions');
 
     expect(screen.getByText('Fix tall furniture to the wall')).toBeOnTheScreen();
     expect(screen.getAllByText('Get a structural assessment')).toHaveLength(1);

@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { ActionRow } from '../../../reporting/reportTypes';
 import { useColors } from '../../../theme/useColors';
 import { CostMark } from './CostMark';
 
 export function ActionItem({ action }: { action: ActionRow }): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible style={styles.row}>
-      <IconTile icon={action.icon} tone={action.tone} size={40} />
+      {!isNarrow && <IconTile icon={action.icon} tone={action.tone} size={40} />}
       <View style={styles.content}>
         <Text variant="rowTitle">{action.title}</Text>
         <Text isSecondary>{action.body}</Text>

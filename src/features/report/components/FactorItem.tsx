@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { FactorRow } from '../../../reporting/reportTypes';
 import { RADII } from '../../../theme/layout';
@@ -11,6 +12,7 @@ import { useColors } from '../../../theme/useColors';
 export function FactorItem({ row }: { row: FactorRow }): ReactElement {
   const { t } = useTranslator();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const { label, value, subScore, weightText: weight } = row;
   const spokenSummary = row.included
     ? t('report.factors.spoken', { factor: label, value, subScore, weight })
@@ -18,7 +20,7 @@ export function FactorItem({ row }: { row: FactorRow }): ReactElement {
 
   return (
     <View accessible aria-label={`${spokenSummary} ${row.explanation}`} style={styles.row}>
-      <IconTile icon={row.icon} tone={row.tone} />
+      {!isNarrow && <IconTile icon={row.icon} tone={row.tone} />}
       <View style={styles.content}>
         <View style={styles.line}>
           <Text variant="rowTitle" style={styles.lineStart}>
@@ -26,10 +28,10 @@ export function FactorItem({ row }: { row: FactorRow }): ReactElement {
           </Text>
           <Text variant="rowTitle">{row.subScoreText}</Text>
         </View>
-        <View style={styles.line}>
-          <Text style={styles.lineStart}>{value}</Text>
+        <View style={[styles.line, styles.wrappingLine]}>
+          <Text style={styles.value}>{value}</Text>
           {row.included && (
-            <Text variant="caption" isSecondary style={styles.weight}>
+            <Text variant="caption" isSecondary>
               {t('report.factors.weight', { weight })}
             </Text>
           )}
@@ -55,9 +57,10 @@ export function FactorItem({ row }: { row: FactorRow }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   content: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: 8 },
   lineStart: { flex: 1 },
-  weight: { maxWidth: '50%' },
+  wrappingLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  value: { flexShrink: 1 },
   track: {
     height: 6,
     marginTop: 4,

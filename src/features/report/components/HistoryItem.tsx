@@ -6,6 +6,7 @@ import { ReferralMark } from '../../../components/ReferralMark';
 import { RiskBadge } from '../../../components/RiskBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { Assessment } from '../../../risk/assessment';
 import { CARD_GAP, RADII } from '../../../theme/layout';
@@ -29,6 +30,7 @@ export function HistoryItem({
   const translator = useTranslator();
   const { t, formatDate } = translator;
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const { score, band, referral } = assessment;
   const date = formatDate(assessment.createdAt);
   const scoreChange = describeScoreChange(assessment, previous, translator);
@@ -46,9 +48,9 @@ export function HistoryItem({
     <Touchable
       aria-label={spokenParts.filter(Boolean).join('. ')}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.card }]}
+      style={[styles.card, isNarrow && styles.stackedCard, { backgroundColor: colors.card }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isNarrow ? styles.stackedContent : styles.rowContent]}>
         <View style={styles.heading}>
           <Text variant="rowTitle">{date}</Text>
           {isLatest && <Pill isSmall tone="PRIMARY" label={t('history.latest')} />}
@@ -79,7 +81,10 @@ const styles = StyleSheet.create({
     marginBottom: CARD_GAP,
     borderRadius: RADII.card,
   },
-  content: { flex: 1, gap: 2 },
+  stackedCard: { flexDirection: 'column-reverse' },
+  content: { gap: 2 },
+  rowContent: { flex: 1 },
+  stackedContent: { alignSelf: 'stretch' },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   referral: { marginTop: 4 },
 });

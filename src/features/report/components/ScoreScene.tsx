@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BuildingDiagram } from '../../../components/BuildingDiagram';
 import { Pill } from '../../../components/Pill';
@@ -13,16 +13,19 @@ import { MAX_SCORE } from '../../../risk/scoringTables';
 import { useColors } from '../../../theme/useColors';
 
 const SCENE_HEIGHT = 184;
+/** Above this text scale the score no longer fits beside the drawing. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface ScoreSceneProps {
   score: ScoreSection;
   assessment: Assessment;
 }
 
-/** The score beside the user's building. Large text makes the sky taller, not the drawing. */
+/** The score beside the user's building. */
 export function ScoreScene({ score, assessment }: ScoreSceneProps): ReactElement {
   const { t, formatList, formatNumber } = useTranslator();
   const colors = useColors();
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const [width, setWidth] = useState(0);
   const { floors, structureType, irregularities, soilClass } = assessment.input;
   const features = [
@@ -34,7 +37,11 @@ export function ScoreScene({ score, assessment }: ScoreSceneProps): ReactElement
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.scene, { backgroundColor: colors.tones.PRIMARY.tint }]}
+      style={[
+        styles.scene,
+        isStacked && styles.stackedScene,
+        { backgroundColor: colors.tones.PRIMARY.tint },
+      ]}
     >
       {width > 0 && (
         <View style={styles.diagram}>
@@ -50,7 +57,7 @@ export function ScoreScene({ score, assessment }: ScoreSceneProps): ReactElement
           />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, isStacked && styles.stackedText]}>
         <Text variant="label" role="heading" maxFontSizeMultiplier={1.4}>
           {score.title}
         </Text>
@@ -75,7 +82,9 @@ export function ScoreScene({ score, assessment }: ScoreSceneProps): ReactElement
 const styles = StyleSheet.create({
   scene: { minHeight: SCENE_HEIGHT, paddingBottom: SCENE_HEIGHT * SCENE_GROUND_RATIO + 12 },
   diagram: { position: 'absolute', bottom: 0, start: 0 },
-  text: { width: '54%', paddingStart: 20, paddingTop: 18 },
+  stackedScene: { paddingBottom: SCENE_HEIGHT },
+  stackedText: { width: '100%', paddingEnd: 20 },
+  text: { width: '52%', paddingStart: 20, paddingTop: 18 },
   pills: { gap: 6 },
   numerals: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
 });

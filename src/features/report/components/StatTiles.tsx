@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { RADII } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
+
+const MIN_TILE_WIDTH = 76;
 
 interface StatTilesProps {
   tiles: { value: string; captions: string[] }[];
@@ -12,10 +14,15 @@ interface StatTilesProps {
 /** A row of figures, which wraps where they do not fit side by side. */
 export function StatTiles({ tiles }: StatTilesProps): ReactElement {
   const colors = useColors();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {tiles.map(({ value, captions }, index) => (
-        <View key={index} accessible style={[styles.tile, { backgroundColor: colors.field }]}>
+        <View
+          key={index}
+          accessible
+          style={[styles.tile, { flexBasis, backgroundColor: colors.field }]}
+        >
           <Text variant="cardTitle" isCentered>
             {value}
           </Text>
@@ -34,7 +41,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
     flexGrow: 1,
-    flexBasis: 76,
+
     padding: 8,
     paddingVertical: 10,
     borderRadius: RADII.control,
