@@ -27,7 +27,7 @@ const STATES: Record<string, [state: PreviewState, expectedText: MessageKey]> = 
   'no-tiles': [{ buildings: ['lima'], permission: 'denied', tileMap: 'off' }, 'map.legend.title'],
   timeout: [{ tileMap: 'failing' }, 'map.notice.timeout'],
   hilo: [{ buildings: ['hilo'], permission: 'denied' }, 'map.fault.nearest'],
-  antimeridian: [{ buildings: ['taveuni'], permission: 'denied' }, 'map.fault.nearest'],
+  antimeridian: [{ fix: { lat: 51, lon: 179.95, accuracyM: 18 } }, 'map.fault.nearest'],
   'long-name': [{ buildings: ['longName'], permission: 'denied' }, 'map.fault.nearest'],
   'no-fault': [{ buildings: ['berlin'], permission: 'denied' }, 'map.status.noFaultBody'],
   'no-permission': [{ permission: 'undetermined' }, 'map.status.allowLocation'],
@@ -45,6 +45,7 @@ for (const [name, [state, expectedText]] of Object.entries(STATES)) {
     await expect(
       page.getByText(text, { exact: true }).or(page.getByLabel(text)).first(),
     ).toBeVisible();
+    if (!state.datasets) await expect(page.getByTestId('map-land').last()).toBeAttached();
     await capture(`map-${name}`);
   });
 }

@@ -50,15 +50,16 @@ interface GoogleMarkersProps extends Pick<MapSurfaceProps, 'overlays' | 'onBuild
 }
 
 export function GoogleMarkers({
-  overlays: { buildingPins, rings = [], devicePosition, droppedPin },
+  overlays,
   viewport,
   onBuildingPress,
 }: GoogleMarkersProps): ReactElement {
+  const { buildingPins, devicePosition, droppedPin } = overlays;
   const translator = useTranslator();
   const pins = useMemo(() => layoutPins(viewport, buildingPins ?? []), [viewport, buildingPins]);
   return (
     <>
-      {layoutRingLabels(viewport, rings).map(({ text, coordinates }) => (
+      {layoutRingLabels(viewport, overlays).map(({ text, coordinates }) => (
         <BitmapMarker key={text} coordinates={coordinates} anchor={CENTER_ANCHOR} tappable={false}>
           <RingLabelMarker text={text} />
         </BitmapMarker>

@@ -32,13 +32,13 @@ export function describeBuildingMarker(
 export function BuildingMarker({ pin, coveredCount }: BuildingMarkerProps): ReactElement {
   const { t } = useTranslator();
   const colors = useColors();
-  const backgroundColor = colors.tones[pin.band].text;
+  const { text, tint, fill } = colors.tones[pin.band];
   const isUrgent = pin.referralLevel === 'URGENT';
   const referralTone = colors.tones[isUrgent ? 'VERY_HIGH' : 'HIGH'];
-  const textProps = { color: colors.card, isCentered: true, allowFontScaling: false };
+  const textProps = { color: text, isCentered: true, allowFontScaling: false };
   return (
     <View aria-hidden style={styles.marker}>
-      <View style={[styles.body, { backgroundColor, borderColor: colors.card }]}>
+      <View style={[styles.body, { backgroundColor: tint, borderColor: fill }]}>
         <Text {...textProps} variant="rowTitle" weight="700" style={styles.score}>
           {pin.score}
         </Text>
@@ -46,20 +46,16 @@ export function BuildingMarker({ pin, coveredCount }: BuildingMarkerProps): Reac
           {t(`terms.band.${pin.band}`)}
         </Text>
       </View>
-      <View style={[styles.tip, { borderTopColor: backgroundColor }]} />
+      <View style={[styles.tip, { borderTopColor: fill }]} />
       {pin.referralLevel && (
         <View
           style={[
             styles.badge,
             styles.referral,
-            { backgroundColor: referralTone.tint, borderColor: referralTone.text },
+            { backgroundColor: referralTone.text, borderColor: colors.card },
           ]}
         >
-          <Icon
-            name={isUrgent ? 'alert-octagon' : 'alert-outline'}
-            size={13}
-            color={referralTone.text}
-          />
+          <Icon name={isUrgent ? 'alert-octagon' : 'alert-outline'} size={13} color={colors.card} />
         </View>
       )}
       {coveredCount > 0 && (
@@ -85,14 +81,14 @@ const styles = StyleSheet.create({
   body: {
     minWidth: MIN_TARGET_SIZE,
     paddingHorizontal: 6,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: RADII.control,
-    borderWidth: 1.5,
+    borderWidth: 2,
   },
   score: { lineHeight: 18 },
   band: { fontSize: 11, lineHeight: 14 },
   tip: {
-    marginTop: -2,
+    marginTop: -1,
     borderWidth: 6,
     borderTopWidth: 8,
     borderBottomWidth: 0,

@@ -62,7 +62,7 @@ export function buildMapGeometry(input: MapGeometryInput): MapGeometry {
   return {
     backgroundColor: isLandDrawn ? colors.map.water : colors.map.land,
     shapes: shapes.filter(({ d }) => d !== ''),
-    ringLabels: layoutRingLabels(viewport, overlays.rings ?? []),
+    ringLabels: layoutRingLabels(viewport, overlays),
     pins: layoutPins(viewport, overlays.buildingPins ?? []),
     devicePoint: devicePosition ? projectVisiblePoint(viewport, devicePosition) : null,
     droppedPinPoint: droppedPin ? projectVisiblePoint(viewport, droppedPin) : null,

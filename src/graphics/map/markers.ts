@@ -1,6 +1,6 @@
 import { getDestination } from '../../geo/distance';
 import type { Coordinates } from '../../geo/types';
-import type { BuildingPin, MapRing, Point } from './types';
+import type { BuildingPin, MapOverlays, Point } from './types';
 import { getKmPerPoint, projectVisiblePoint, type Viewport } from './viewport';
 
 export interface PinMarker {
@@ -18,8 +18,13 @@ export interface RingLabel {
 }
 
 const MIN_PIN_SPACING = 64;
-/** A label on a smaller ring would lie under the pin at the ring's centre. */
-const MIN_LABELLED_RING_RADIUS = 72;
+/** The height of a pin with its badges, plus half a label. */
+const PIN_CLEARANCE = 72;
+const LABEL_CLEARANCE = 36;
+
+function isWithin(first: Point, second: Point, distance: number): boolean {
+  return Math.abs(first.x - second.x) < distance && Math.abs(first.y - second.y) < distance;
+}
 
 /**
  * Returns the visible pins, none overlapping another, so their number is bounded by the viewport's
@@ -30,25 +35,29 @@ export function layoutPins(viewport: Viewport, pins: BuildingPin[]): PinMarker[]
   for (const pin of pins) {
     const point = projectVisiblePoint(viewport, pin.coordinates);
     if (!point) continue;
-    const coveringMarker = markers.find(
-      (marker) =>
-        Math.abs(marker.point.x - point.x) < MIN_PIN_SPACING &&
-        Math.abs(marker.point.y - point.y) < MIN_PIN_SPACING,
-    );
+    const coveringMarker = markers.find((marker) => isWithin(marker.point, point, MIN_PIN_SPACING));
     if (coveringMarker) coveringMarker.coveredCount += 1;
     else markers.push({ pin, point, coveredCount: 0 });
   }
   return markers;
 }
 
-/** Returns a label at the north of each ring, or at the south where the pin would cover it. */
-export function layoutRingLabels(viewport: Viewport, rings: MapRing[]): RingLabel[] {
+/** Labels each ring at its north or south, whichever hides neither the pin nor the connector's end. */
+export function layoutRingLabels(
+  viewport: Viewport,
+  { rings = [], connector }: MapOverlays,
+): RingLabel[] {
+  const faultPoint = connector && projectVisiblePoint(viewport, connector[1]);
   return rings.flatMap(({ center, radiusKm, label }) => {
     const radius = radiusKm / getKmPerPoint(viewport, center.lat);
-    if (radius < MIN_LABELLED_RING_RADIUS / 2) return [];
-    const bearingDegrees = radius < MIN_LABELLED_RING_RADIUS ? 180 : 0;
-    const coordinates = getDestination(center, bearingDegrees, radiusKm);
-    const point = projectVisiblePoint(viewport, coordinates);
-    return point ? [{ text: label, coordinates, point }] : [];
+    if (radius < LABEL_CLEARANCE) return [];
+    for (const bearingDegrees of radius < PIN_CLEARANCE ? [180] : [0, 180]) {
+      const coordinates = getDestination(center, bearingDegrees, radiusKm);
+      const point = projectVisiblePoint(viewport, coordinates);
+      if (point && !(faultPoint && isWithin(point, faultPoint, LABEL_CLEARANCE))) {
+        return [{ text: label, coordinates, point }];
+      }
+    }
+    return [];
   });
 }

@@ -16,7 +16,7 @@ export interface AssessmentMap {
 }
 
 /** The last two steps of the fault sub-score, then the range of the nearby faults. */
-export const RING_RADII_KM = [30, 60, NEARBY_FAULT_RADIUS_KM];
+export const RING_RADII_KM = [30, 60, NEARBY_FAULT_RADIUS_KM] as const;
 const MIN_FRAME_RADIUS_KM = 4;
 /** Leaves room for the pin above the building and for a label on the outer ring. */
 const FRAME_MARGIN_RATIO = 1.12;
@@ -55,9 +55,7 @@ export function buildBuildingPin(assessment: Assessment): BuildingPin {
   };
 }
 
-/** Frames the distance rings around `center`, and `fault` where it lies beyond them. */
-export function frameRegion(center: Coordinates, fault: NearbyFault | null): MapCamera {
-  const rangeKm = Math.max(NEARBY_FAULT_RADIUS_KM, fault?.distanceKm ?? 0);
+export function frameRange(center: Coordinates, rangeKm: number): MapCamera {
   return { center, radiusKm: rangeKm * FRAME_MARGIN_RATIO };
 }
 
@@ -83,7 +81,7 @@ export function buildAssessmentMap(
   const isFaultFramed = framing === 'nearestFault' && nearestFault !== null;
   const camera = isFaultFramed
     ? frameFault(pin.coordinates, nearestFault)
-    : frameRegion(pin.coordinates, nearestFault);
+    : frameRange(pin.coordinates, Math.max(NEARBY_FAULT_RADIUS_KM, nearestFault?.distanceKm ?? 0));
   const searchRadiusKm = camera.radiusKm * CORNER_DISTANCE_RATIO;
   const traces = datasets
     ? buildTraces(datasets.faults, datasets.faults.findWithin(camera.center, searchRadiusKm))

@@ -29,7 +29,7 @@ export function FaultDetails({ fault, origin, isNearest }: FaultDetailsProps): R
             {text.name}
           </Text>
           {isNearest && (
-            <View>
+            <View style={styles.pill}>
               <Pill isSmall tone="VERY_HIGH" label={t('map.fault.nearest')} />
             </View>
           )}
@@ -73,12 +73,12 @@ const styles = StyleSheet.create({
   container: { gap: 10 },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: 8,
   },
   title: { flexShrink: 1 },
+  pill: { maxWidth: '50%', marginTop: 3 },
   typeRow: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { flexGrow: 1, flexShrink: 1, padding: 8, borderRadius: RADII.control },

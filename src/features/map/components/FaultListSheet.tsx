@@ -72,9 +72,16 @@ function FaultRow({ fault, origin, isSelected, onPress }: FaultRowProps): ReactE
         <Text variant="rowTitle" weight="500">
           {text.name}
         </Text>
-        <Text variant="caption" isSecondary>
-          {[text.slipType, text.slipRate].filter(Boolean).join(' · ')}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="caption" isSecondary>
+            {text.slipType}
+          </Text>
+          {text.slipRate !== null && (
+            <Text variant="caption" weight="500" isSecondary>
+              {text.slipRate}
+            </Text>
+          )}
+        </View>
       </View>
       <View style={styles.position}>
         <Text variant="rowTitle">{text.distance}</Text>
@@ -95,5 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   identity: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   position: { maxWidth: '40%', alignItems: 'flex-end' },
 });

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { FaultDataset } from '../../../datasets/types';
 import type { Coordinates } from '../../../geo/types';
-import { frameFault, frameRegion } from '../../../graphics/map/overlays';
+import { frameFault, frameRange, RING_RADII_KM } from '../../../graphics/map/overlays';
 import type { MapCamera } from '../../../graphics/map/types';
 import { WORLD_CAMERA } from '../../../graphics/map/viewport';
 import { NEARBY_FAULT_RADIUS_KM, type NearbyFault } from '../../../risk/site';
@@ -24,15 +24,27 @@ export interface FaultSelection {
   resetCamera: () => void;
 }
 
-interface SelectionState {
+/** A change of any of these resets the camera and the selected fault. */
+interface SelectionScope {
   center: Coordinates | null;
+  rangeKm: number;
   request: MapOrigin['request'];
+}
+
+interface SelectionState extends SelectionScope {
   camera: MapCamera;
   faultId?: string;
 }
 
-function createState(center: Coordinates | null, request: MapOrigin['request']): SelectionState {
-  return { center, request, camera: center ? frameRegion(center, null) : WORLD_CAMERA };
+function createState(scope: SelectionScope): SelectionState {
+  const { center, rangeKm } = scope;
+  return { ...scope, camera: center ? frameRange(center, rangeKm) : WORLD_CAMERA };
+}
+
+/** Frames the middle ring when it holds a fault, because the pin hides less at that scale. */
+function getDefaultRangeKm(nearestFault: NearbyFault | undefined): number {
+  const [, middleKm, outerKm] = RING_RADII_KM;
+  return nearestFault && nearestFault.distanceKm < middleKm ? middleKm : outerKm;
 }
 
 /** Ids come from a search of the current dataset, never from a stored assessment. */
@@ -45,8 +57,11 @@ export function useFaultSelection(origin: MapOrigin, faults: FaultDataset | null
 
   const deviceCenter = useStablePosition(origin.device.position, FOLLOW_TOLERANCE_KM);
   const center = summary?.building ?? (coordinates && deviceCenter);
-  const [state, setState] = useState(() => createState(center, request));
-  if (state.center !== center || state.request !== request) setState(createState(center, request));
+  const rangeKm = getDefaultRangeKm(nearbyFaults?.[0]);
+  const [state, setState] = useState(() => createState({ center, rangeKm, request }));
+  if (state.center !== center || state.rangeKm !== rangeKm || state.request !== request) {
+    setState(createState({ center, rangeKm, request }));
+  }
 
   const selectFault = useCallback(
     (faultId: string) => setState((previous) => ({ ...previous, faultId })),
@@ -63,7 +78,7 @@ export function useFaultSelection(origin: MapOrigin, faults: FaultDataset | null
         setState({ ...state, faultId: fault.id, camera: frameFault(coordinates, fault) });
     },
     resetCamera: () => {
-      if (coordinates) setState({ ...state, camera: frameRegion(coordinates, null) });
+      if (coordinates) setState({ ...state, camera: frameRange(coordinates, rangeKm) });
     },
   };
 }
