@@ -9,8 +9,6 @@ import { datasetsReducer } from './datasets';
 import { settingsReducer } from './settings';
 import type { AppStore, ThunkDependencies } from './types';
 
-export type { AppStore };
-
 export function createAppStore(services: Services): AppStore {
   const dependencies: ThunkDependencies = {
     services,
