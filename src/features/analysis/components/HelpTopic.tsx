@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
+import { useIsPictureStacked } from '../hooks/useIsPictureStacked';
 
 interface HelpTopicProps {
   picture: ReactNode;
@@ -11,8 +12,9 @@ interface HelpTopicProps {
 }
 
 export function HelpTopic({ picture, title, text, note }: HelpTopicProps): ReactElement {
+  const isStacked = useIsPictureStacked();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.topic, !isStacked && styles.row]}>
       {picture}
       <View style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
@@ -28,6 +30,7 @@ export function HelpTopic({ picture, title, text, note }: HelpTopicProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  texts: { flex: 1, gap: 2 },
+  topic: { alignItems: 'flex-start', gap: 12 },
+  row: { flexDirection: 'row' },
+  texts: { flexShrink: 1, gap: 2 },
 });

@@ -61,8 +61,8 @@ export function QuestionCard({
 const styles = StyleSheet.create({
   card: { padding: 16, gap: 12 },
   header: { gap: 4 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1, fontSize: 18 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  title: { flexGrow: 1, flexShrink: 1, fontSize: 18 },
   // The touch target extends into the card's padding, so that the label aligns with the content.
-  helpButton: { marginVertical: -8, marginEnd: -10, paddingHorizontal: 10 },
+  helpButton: { marginVertical: -8, marginHorizontal: -10, paddingHorizontal: 10 },
 });

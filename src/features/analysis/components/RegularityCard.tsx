@@ -10,6 +10,7 @@ import { toggleOption } from '../buildingForm';
 import { useBuildingField } from '../hooks/useBuildingField';
 import { Checklist } from './Checklist';
 import { HelpTopic } from './HelpTopic';
+import { PictureOptionRow } from './PictureOptionRow';
 import { QuestionCard, type SectionProps } from './QuestionCard';
 
 export function RegularityCard({ ref }: SectionProps): ReactElement {
@@ -34,14 +35,14 @@ export function RegularityCard({ ref }: SectionProps): ReactElement {
     >
       <Checklist>
         {IRREGULARITIES.map((irregularity) => (
-          <OptionRow
+          <PictureOptionRow
             key={irregularity}
             role="checkbox"
             label={t(`terms.irregularity.${irregularity}`)}
             description={t(`form.regularity.hints.${irregularity}`)}
             isSelected={value?.includes(irregularity) ?? false}
             onPress={() => toggleIrregularity(irregularity)}
-            leading={<IrregularityDiagram irregularity={irregularity} width={76} height={72} />}
+            picture={<IrregularityDiagram irregularity={irregularity} width={76} height={72} />}
           />
         ))}
         <OptionRow

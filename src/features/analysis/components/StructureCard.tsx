@@ -16,14 +16,19 @@ import { QuestionCard, type SectionProps } from './QuestionCard';
 import { SelectionHint } from './SelectionHint';
 import { StructureHelpSheet } from './StructureHelpSheet';
 
-/** The window width that one letter of the longest word needs when there are three columns. */
-const WINDOW_WIDTH_PER_LETTER = 28;
+const MAX_COLUMN_COUNT = 3;
+const GRID_MARGINS = 56;
+const TILE_MARGINS = 18;
+/** The average width of a letter in a tile's label, at the normal text size. */
+const LETTER_WIDTH = 7.4;
 
-/** Uses two columns where a third would break a word, as in German or with large text. */
-function useColumnCount(labels: string[]): 2 | 3 {
+/** Returns as many columns as leave the longest word unbroken, in German or with large text too. */
+function useColumnCount(labels: string[]): number {
   const { width, fontScale } = useWindowDimensions();
   const letterCounts = labels.flatMap((label) => label.split(/[ -]/)).map((word) => word.length);
-  return Math.max(...letterCounts) * WINDOW_WIDTH_PER_LETTER * fontScale <= width ? 3 : 2;
+  const minTileWidth = Math.max(...letterCounts) * LETTER_WIDTH * fontScale + TILE_MARGINS;
+  const fittingCount = Math.floor((width - GRID_MARGINS) / minTileWidth);
+  return Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
 }
 
 export function StructureCard({ ref }: SectionProps): ReactElement {
