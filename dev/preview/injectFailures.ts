@@ -36,11 +36,12 @@ export function injectFailures(services: Services, deviceStore: DeviceStore): Se
   }
 
   const { keyValueStorage, files, datasetAssets, pdfRenderer } = services;
+  const getGuardedItem = guardOperation('storageRead', keyValueStorage.getItem);
   return {
     ...services,
     keyValueStorage: {
-      // getItem keeps working, so that the settings load and the app reaches its list.
-      getItem: keyValueStorage.getItem,
+      // The settings still load, so that the app reaches the screens that read buildings.
+      getItem: (key) => (key === 'settings' ? keyValueStorage.getItem(key) : getGuardedItem(key)),
       getAllKeys: guardOperation('storageRead', keyValueStorage.getAllKeys),
       multiGet: guardOperation('storageRead', keyValueStorage.multiGet),
       setItem: guardOperation('storageWrite', keyValueStorage.setItem),
