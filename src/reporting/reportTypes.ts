@@ -63,7 +63,7 @@ export interface ActionRow {
   actor: string;
 }
 
-export interface ActionGroup {
+interface ActionGroup {
   key: RecommendationGroup;
   title: string;
   actions: ActionRow[];

@@ -1,7 +1,7 @@
 import type { SoilClass } from './building';
 
 /** The earthquake design class (DTS) of Türkiye's 2018 code; 1 is the most demanding. */
-export type DesignClass = 1 | 2 | 3 | 4;
+type DesignClass = 1 | 2 | 3 | 4;
 
 const SS_COLUMN_STEP_G = 0.25;
 

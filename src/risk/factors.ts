@@ -18,7 +18,7 @@ import {
 } from './scoringTables';
 import type { CodeLevel } from './site';
 
-export interface FactorInputs {
+interface FactorInputs {
   input: BuildingInput;
   assessmentYear: number;
   faultDistanceKm: number | null;

@@ -2,7 +2,7 @@ export const COST_BANDS = ['LOW', 'MEDIUM', 'HIGH', 'VERY_HIGH'] as const;
 export type CostBand = (typeof COST_BANDS)[number];
 
 /** TENANT is whoever lives there, OWNER owns one home, and ALL_OWNERS decide for the building. */
-export type Actor = 'TENANT' | 'OWNER' | 'ALL_OWNERS';
+type Actor = 'TENANT' | 'OWNER' | 'ALL_OWNERS';
 
 interface Recommendation {
   costBand: CostBand;

@@ -3,7 +3,7 @@ import { SOIL_CLASSES } from './building';
 import { MAX_SCORE, SOIL_SUB_SCORES, WEIGHT_PERCENTS } from './scoringTables';
 
 /** Both limits are inclusive. */
-export interface ScoreRange {
+interface ScoreRange {
   min: number;
   max: number;
 }

@@ -87,7 +87,7 @@ describe('History', () => {
     jest.spyOn(app.services.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('EIO'));
 
     await pressButton(app, /^History/);
-    await screen.findByRole('heading', { name: 'Could not load the saved data' });
+    await screen.findByRole('heading', { name: 'Could not open the history' });
     await pressButton(app, 'Retry');
 
     expect(await screen.findByRole('button', { name: /First assessment/ })).toBeOnTheScreen();

@@ -6,7 +6,6 @@ import { ReferralMark } from '../../../components/ReferralMark';
 import { RiskBadge } from '../../../components/RiskBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { Assessment } from '../../../risk/assessment';
 import { CARD_GAP, RADII } from '../../../theme/layout';
@@ -30,7 +29,6 @@ export function HistoryItem({
   const translator = useTranslator();
   const { t, formatDate } = translator;
   const colors = useColors();
-  const isNarrow = useIsNarrow();
   const { score, band, referral } = assessment;
   const date = formatDate(assessment.createdAt);
   const scoreChange = describeScoreChange(assessment, previous, translator);
@@ -48,43 +46,31 @@ export function HistoryItem({
     <Touchable
       aria-label={spokenParts.filter(Boolean).join('. ')}
       onPress={onPress}
-      style={[styles.card, isNarrow && styles.stackedCard, { backgroundColor: colors.card }]}
+      style={[styles.card, { backgroundColor: colors.card }]}
     >
-      <View style={[styles.content, isNarrow ? styles.stackedContent : styles.rowContent]}>
-        <View style={styles.heading}>
-          <Text variant="rowTitle">{date}</Text>
-          {isLatest && <Pill isSmall tone="PRIMARY" label={t('history.latest')} />}
-        </View>
-        {scoreChange !== null && <Text weight="500">{scoreChange}</Text>}
-        {changes.map((change) => (
-          <Text key={change} isSecondary>
-            {change}
-          </Text>
-        ))}
-        {referral && (
-          <View style={styles.referral}>
-            <ReferralMark level={referral.level} />
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <View style={styles.date}>
+            <Text variant="rowTitle">{date}</Text>
+            {isLatest && <Pill isSmall tone="PRIMARY" label={t('history.latest')} />}
           </View>
-        )}
+          {referral && <ReferralMark level={referral.level} />}
+        </View>
+        <RiskBadge score={score} band={band} />
       </View>
-      <RiskBadge score={score} band={band} />
+      {scoreChange !== null && <Text weight="500">{scoreChange}</Text>}
+      {changes.map((change) => (
+        <Text key={change} isSecondary>
+          {change}
+        </Text>
+      ))}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: 12,
-    padding: 16,
-    marginBottom: CARD_GAP,
-    borderRadius: RADII.card,
-  },
-  stackedCard: { flexDirection: 'column-reverse' },
-  content: { gap: 2 },
-  rowContent: { flex: 1 },
-  stackedContent: { alignSelf: 'stretch' },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  referral: { marginTop: 4 },
+  card: { gap: 2, padding: 16, marginBottom: CARD_GAP, borderRadius: RADII.card },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 4 },
+  titles: { flex: 1, gap: 6 },
+  date: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });
