@@ -24,7 +24,7 @@ export interface FormAnswers {
   warningSigns: WarningSign[];
 }
 
-export const DEFAULT_ANSWERS: FormAnswers = {
+const DEFAULT_ANSWERS: FormAnswers = {
   name: 'Avcılar flat',
   year: '1994',
   floors: '6',

@@ -22,7 +22,7 @@ import {
 } from '../../risk/building';
 
 export const UNSURE_SOIL = 'UNSURE';
-export const MIN_FOUR_DIGIT_YEAR = 1000;
+const MIN_FOUR_DIGIT_YEAR = 1000;
 
 /** Null stands for an unanswered question: a default answer would lower the score unnoticed. */
 export interface BuildingFormValues {

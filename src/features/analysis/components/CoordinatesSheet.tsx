@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -63,8 +64,12 @@ function CoordinatesForm({ onSubmit }: Pick<CoordinatesSheetProps, 'onSubmit'>):
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={submitText}
+        style={styles.input}
       />
       <Button label={t('locate.coordinates.submit')} icon="map-marker" onPress={submitText} />
     </>
   );
 }
+
+// A right-to-left paragraph would display the two numbers in the opposite order.
+const styles = StyleSheet.create({ input: { direction: 'ltr', writingDirection: 'ltr' } });

@@ -71,26 +71,26 @@ export function LocatePanel({
             {t(status.kind === 'accurate' ? 'locate.pinHint' : 'locate.pinAlternative')}
           </Text>
         )}
-      </ScrollView>
-      <View style={styles.actions}>
-        {isBlocked ? (
-          recoveryButtons.map((button, index) => (
-            <Button key={button.label} {...button} variant={index === 0 ? 'primary' : 'tonal'} />
-          ))
-        ) : (
+        <View style={styles.actions}>
+          {isBlocked ? (
+            recoveryButtons.map((button, index) => (
+              <Button key={button.label} {...button} variant={index === 0 ? 'primary' : 'tonal'} />
+            ))
+          ) : (
+            <Button
+              label={t('locate.useLocation')}
+              isDisabled={!usableLocation}
+              onPress={() => usableLocation && onConfirm(usableLocation)}
+            />
+          )}
           <Button
-            label={t('locate.useLocation')}
-            isDisabled={!usableLocation}
-            onPress={() => usableLocation && onConfirm(usableLocation)}
+            variant="text"
+            isCompact
+            label={t('locate.coordinates.title')}
+            onPress={onEnterCoordinates}
           />
-        )}
-        <Button
-          variant="text"
-          isCompact
-          label={t('locate.coordinates.title')}
-          onPress={onEnterCoordinates}
-        />
-      </View>
+        </View>
+      </ScrollView>
     </View>
   );
 }
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     borderTopEndRadius: RADII.card,
   },
   content: { paddingHorizontal: 20, paddingTop: 20, gap: 10 },
-  actions: { paddingHorizontal: 20, paddingTop: 14, gap: 6 },
+  actions: { paddingTop: 4, gap: 6 },
 });

@@ -36,11 +36,11 @@ export function LocateSummary({ presentation, location }: LocateSummaryProps): R
         </View>
       )}
       <View style={styles.texts}>
-        <Text variant="rowTitle" style={styles.title}>
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
         {location && (
-          <Text variant="label" weight="400" isSecondary>
+          <Text variant="label" weight="400" isSecondary maxFontSizeMultiplier={1.4}>
             {[formatCoordinates(location), countryCode && getCountryName(countryCode)]
               .filter(Boolean)
               .join(' · ')}

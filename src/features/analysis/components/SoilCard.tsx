@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { ASSUMED_SOIL_CLASS, SOIL_CLASSES } from '../../../risk/building';
 import { CONTROL_HEIGHT } from '../../../theme/layout';
+import { useColors } from '../../../theme/useColors';
 import { UNSURE_SOIL } from '../buildingForm';
 import { useBuildingField } from '../hooks/useBuildingField';
 import { OptionTile } from './OptionTile';
@@ -18,6 +19,8 @@ export function SoilCard({ ref }: SectionProps): ReactElement {
   const { t } = useTranslator();
   const { value, setValue, errorMessage } = useBuildingField('soil');
   const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const colors = useColors();
+  const selectedLabelStyle = { backgroundColor: colors.primary, color: colors.onPrimary };
   const title = t('terms.factor.SOIL');
   const unsureLabel = t('form.soil.unsure', { soilClass: ASSUMED_SOIL_CLASS });
 
@@ -40,7 +43,12 @@ export function SoilCard({ ref }: SectionProps): ReactElement {
               onPress={() => setValue(soilClass)}
               style={styles.classTile}
             >
-              <Text variant="rowTitle" maxFontSizeMultiplier={1.5} style={styles.classLabel}>
+              <Text
+                variant="rowTitle"
+                isCentered
+                maxFontSizeMultiplier={1.5}
+                style={[styles.classLabel, value === soilClass && selectedLabelStyle]}
+              >
                 {soilClass}
               </Text>
               <SoilDiagram soilClass={soilClass} width={72} height={40} />
@@ -74,7 +82,7 @@ const styles = StyleSheet.create({
   options: { gap: 8 },
   classes: { flexDirection: 'row', gap: 6 },
   classTile: { flex: 1, overflow: 'hidden' },
-  classLabel: { paddingVertical: 6 },
+  classLabel: { alignSelf: 'stretch', paddingVertical: 6 },
   unsureTile: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',

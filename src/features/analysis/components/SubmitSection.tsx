@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -6,6 +7,8 @@ import { useTranslator } from '../../../i18n/TranslatorContext';
 import { getErrorMessage } from '../../../store/errorMessage';
 import type { DatasetsState } from '../hooks/useCountryResolution';
 import type { SaveState } from '../hooks/useSaveBuilding';
+
+const MAX_NOTICE_HEIGHT_RATIO = 0.35;
 
 interface SubmitSectionProps {
   label: string;
@@ -26,8 +29,7 @@ export function SubmitSection({
 
   if (datasetsState.status === 'failed') {
     return (
-      <Notice
-        kind="error"
+      <FailureNotice
         message={getErrorMessage(datasetsState.error, translator)}
         action={{ label: t('common.retry'), onPress: datasetsState.retry }}
       />
@@ -38,7 +40,7 @@ export function SubmitSection({
   return (
     <>
       {saveState.status === 'failed' && (
-        <Notice kind="error" title={t('form.saveFailed')} message={saveState.errorMessage} />
+        <FailureNotice title={t('form.saveFailed')} message={saveState.errorMessage} />
       )}
       <Button
         label={isLoading ? t('form.preparingData') : label}
@@ -46,5 +48,18 @@ export function SubmitSection({
         onPress={onSubmit}
       />
     </>
+  );
+}
+
+/** Scrolls when the text is large, so that the notice leaves the form and the button in view. */
+function FailureNotice(props: Omit<ComponentProps<typeof Notice>, 'kind'>): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ maxHeight: height * MAX_NOTICE_HEIGHT_RATIO }}
+    >
+      <Notice kind="error" {...props} />
+    </ScrollView>
   );
 }

@@ -13,7 +13,7 @@ import { QuestionCard } from './QuestionCard';
 
 const ICONS: Record<WarningSign, IconName> = {
   STRUCTURAL_CRACKS: 'image-broken-variant',
-  ALTERED_STRUCTURE: 'saw-blade',
+  ALTERED_STRUCTURE: 'hand-saw',
   TILT: 'angle-acute',
   CORROSION: 'water-alert-outline',
   PREVIOUS_DAMAGE: 'home-alert-outline',

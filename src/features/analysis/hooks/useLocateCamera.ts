@@ -29,8 +29,8 @@ function createCamera({ lat, lon, accuracyM }: BuildingLocation): MapCamera {
 }
 
 /**
- * Centres the map on the first fix and on the first accurate one. Following every fix would undo
- * the panning of a user who is about to drop a pin.
+ * Centres the map on the first fix of each watch and on its first accurate one. Following every fix
+ * would undo the panning of a user who is about to drop a pin.
  */
 export function useLocateCamera(
   initialLocation: BuildingLocation | undefined,
@@ -41,6 +41,7 @@ export function useLocateCamera(
   );
   const [centeredFix, setCenteredFix] = useState<BuildingLocation | null>(null);
 
+  if (!fix && centeredFix) setCenteredFix(null);
   if (fix && (!centeredFix || (isAccurate(fix) && !isAccurate(centeredFix)))) {
     setCenteredFix(fix);
     setCamera(createCamera(fix));
