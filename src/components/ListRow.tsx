@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ListRowProps {
   icon: IconName;
@@ -30,9 +31,10 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.titles}>
           <Text variant="rowTitle" weight="500">

@@ -34,7 +34,7 @@ export function ScoreBar({ score, band }: ScoreBarProps): ReactElement {
             <Text
               variant="caption"
               isCentered
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={1}
               weight={isCurrent ? '600' : '400'}
               color={isCurrent ? text : colors.secondaryText}
             >

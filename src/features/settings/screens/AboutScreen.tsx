@@ -59,6 +59,12 @@ export function AboutScreen(): ReactElement {
         />
         <Divider />
         <CreditRow
+          title={t('about.icons')}
+          source="Material Design Icons, Pictogrammers"
+          license={{ name: 'Apache 2.0', url: 'https://www.apache.org/licenses/LICENSE-2.0' }}
+        />
+        <Divider />
+        <CreditRow
           title={t('about.countryNames')}
           source="Unicode CLDR"
           license={{ name: 'Unicode License v3', url: 'https://www.unicode.org/license.txt' }}
