@@ -79,3 +79,18 @@ test('map: a building and its sheets', async ({ page, t, openMap, capture }) => 
     .click();
   await capture('map-fault-selected');
 });
+
+test('map: a short screen', async ({ page, t, variant, openMap, capture }) => {
+  await page.setViewportSize({ width: variant.width, height: 640 });
+  await openMap({ buildings: ['avcilar'], permission: 'denied', isOnline: false });
+  await expect(page.getByText(t('map.fault.nearest'), { exact: true })).toBeVisible();
+  await capture('map-short-screen');
+});
+
+test('map: the mini map of a report', async ({ page, t, openApp, capture }) => {
+  await openApp({ buildings: ['avcilar'], isOnline: false });
+  await pressButton(page, DEMO_BUILDINGS.avcilar.name);
+  await page.getByRole('button', { name: t('map.openMap') }).scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('map-land')).toBeAttached();
+  await capture('map-mini');
+});

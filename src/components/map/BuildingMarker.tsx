@@ -52,10 +52,14 @@ export function BuildingMarker({ pin, coveredCount }: BuildingMarkerProps): Reac
           style={[
             styles.badge,
             styles.referral,
-            { backgroundColor: referralTone.text, borderColor: colors.card },
+            { backgroundColor: colors.card, borderColor: referralTone.text },
           ]}
         >
-          <Icon name={isUrgent ? 'alert-octagon' : 'alert-outline'} size={13} color={colors.card} />
+          <Icon
+            name={isUrgent ? 'alert-octagon' : 'alert-outline'}
+            size={14}
+            color={referralTone.text}
+          />
         </View>
       )}
       {coveredCount > 0 && (
@@ -66,7 +70,7 @@ export function BuildingMarker({ pin, coveredCount }: BuildingMarkerProps): Reac
             { backgroundColor: colors.card, borderColor: colors.controlBorder },
           ]}
         >
-          <Text {...textProps} color={colors.text} weight="600" style={styles.band}>
+          <Text {...textProps} color={colors.text} weight="600" style={[styles.band, styles.ltr]}>
             {coveredCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : `+${coveredCount}`}
           </Text>
         </View>
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
   },
   score: { lineHeight: 18 },
   band: { fontSize: 11, lineHeight: 14 },
+  ltr: { writingDirection: 'ltr' },
   tip: {
     marginTop: -1,
     borderWidth: 6,

@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getFloatingShadow, RADII } from '../../theme/layout';
+import { RADII } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useFloatingStyle } from './useFloatingStyle';
 import type { FallbackReason } from './useTileMapStatus';
 
 export function MapNotice({ reason }: { reason: FallbackReason }): ReactElement {
   const { t } = useTranslator();
   const colors = useColors();
+  const floatingStyle = useFloatingStyle();
   return (
-    <View
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors.card }, getFloatingShadow(colors.shadow)]}
-    >
+    <View aria-live="polite" style={[styles.notice, floatingStyle]}>
       <Icon
         name={reason === 'offline' ? 'cloud-off-outline' : 'map-outline'}
         size={15}

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getFloatingShadow, RADII } from '../../theme/layout';
-import { useColors } from '../../theme/useColors';
+import { RADII } from '../../theme/layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useFloatingStyle } from './useFloatingStyle';
 
 interface MapTopCardProps {
   title: string;
@@ -27,7 +27,7 @@ export function MapTopCard({
   onPress,
   accessibilityHint,
 }: MapTopCardProps): ReactElement {
-  const colors = useColors();
+  const floatingStyle = useFloatingStyle();
   const content = (
     <>
       {leading}
@@ -50,7 +50,7 @@ export function MapTopCard({
     </>
   );
   return (
-    <View style={[styles.card, { backgroundColor: colors.card }, getFloatingShadow(colors.shadow)]}>
+    <View style={[styles.card, floatingStyle]}>
       {onPress ? (
         <Touchable
           aria-label={[title, subtitle].filter(Boolean).join(', ')}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
+import { State } from 'react-native-gesture-handler';
 // Jest maps the package to its source, and the built jest-utils would read another registry.
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 
@@ -39,8 +40,17 @@ function createMap(props: Partial<ComponentProps<typeof MapView>> = {}) {
   );
 }
 
-async function fireGesture(testId: string, events: object[]): Promise<void> {
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+/** Fires a gesture that activates with the `start` payload and ends with the `end` payload. */
+async function fireGesture(testId: string, start: object, end = start): Promise<void> {
+  const updates = start === end ? [] : [start, end];
+  act(() =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      { ...start, state: State.BEGAN },
+      { ...start, state: State.ACTIVE },
+      ...updates,
+      { ...end, state: State.END },
+    ]),
+  );
   await advanceTime(20);
 }
 
@@ -107,12 +117,7 @@ describe('camera', () => {
     await renderMapComponent(createMap(), { services: { TileMap: FakeTileMap, network } });
     await layoutMap('vector-map');
 
-    await fireGesture('map-pan', [
-      { translationX: 0 },
-      { translationX: 0 },
-      { translationX: -100 },
-      {},
-    ]);
+    await fireGesture('map-pan', { translationX: 0 }, { translationX: -100 });
     act(() => network.setOnline(true));
 
     expect(getTileMapProps().camera.center.lon).toBeCloseTo(0.5);
@@ -124,12 +129,7 @@ describe('camera', () => {
     await layoutMap('vector-map');
 
     const focus = { focalX: 200, focalY: 400 };
-    await fireGesture('map-pinch', [
-      { ...focus, scale: 1 },
-      { ...focus, scale: 1 },
-      { ...focus, scale: 4 },
-      {},
-    ]);
+    await fireGesture('map-pinch', { ...focus, scale: 1 }, { ...focus, scale: 4 });
 
     expect(onCameraChange.mock.lastCall[0].radiusKm).toBeCloseTo(CAMERA.radiusKm / 4);
   });
@@ -158,8 +158,8 @@ describe('events of the vector map', () => {
     await renderMapComponent(createMap({ onTracePress }));
     await layoutMap('vector-map');
 
-    await fireGesture('map-tap', [{ x: 100, y: 400 }]);
-    await fireGesture('map-tap', [{ x: 310, y: 400 }]);
+    await fireGesture('map-tap', { x: 100, y: 400 });
+    await fireGesture('map-tap', { x: 310, y: 400 });
 
     expect(onTracePress.mock.calls).toEqual([['f0']]);
   });
@@ -169,7 +169,7 @@ describe('events of the vector map', () => {
     await renderMapComponent(createMap({ onLongPress, padding: { top: 0, bottom: 200 } }));
     await layoutMap('vector-map');
 
-    await fireGesture('map-long-press', [{ x: 100, y: 200 }]);
+    await fireGesture('map-long-press', { x: 100, y: 200 });
 
     expect(onLongPress).toHaveBeenCalledWith({
       lat: expect.closeTo(0.5),

@@ -40,7 +40,10 @@ export function SvgMapCanvas({
   });
 
   return (
-    <Animated.View style={[styles.canvas, { inset: -overscan }, transformStyle]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.canvas, { inset: -overscan }, transformStyle]}
+    >
       <View aria-hidden style={styles.drawing}>
         <Svg width={viewport.width} height={viewport.height}>
           {geometry.shapes.map(({ id, ...attributes }) => (
@@ -116,7 +119,7 @@ function MarkerAnchor({ size, point, isAbovePoint, children }: MarkerAnchorProps
 const CENTERED = { position: 'absolute', alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  canvas: { ...CENTERED, pointerEvents: 'box-none' },
+  canvas: CENTERED,
   drawing: { ...CENTERED, inset: 0, pointerEvents: 'none' },
   anchor: { ...CENTERED, width: ANCHOR_SIZE, height: ANCHOR_SIZE, pointerEvents: 'box-none' },
   abovePoint: { justifyContent: 'flex-end' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { Coordinates } from '../../../geo/types';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { type NearbyFault, SLIP_FAMILY_BY_TYPE } from '../../../risk/site';
@@ -20,11 +21,12 @@ interface FaultDetailsProps {
 export function FaultDetails({ fault, origin, isNearest }: FaultDetailsProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const isNarrow = useIsNarrow();
   const text = describeFault(fault, origin, translator);
   return (
     <View aria-live="polite" style={styles.container}>
       <View>
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, isNarrow && styles.wrapped]}>
           <Text variant="cardTitle" role="heading" style={styles.title}>
             {text.name}
           </Text>
@@ -78,7 +80,8 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   title: { flexShrink: 1 },
-  pill: { maxWidth: '50%', marginTop: 3 },
+  wrapped: { flexWrap: 'wrap' },
+  pill: { marginTop: 3 },
   typeRow: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { flexGrow: 1, flexShrink: 1, padding: 8, borderRadius: RADII.control },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListSheet } from '../../../components/ListSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { Coordinates } from '../../../geo/types';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { type NearbyFault, SLIP_FAMILY_BY_TYPE } from '../../../risk/site';
@@ -57,6 +58,7 @@ interface FaultRowProps {
 
 function FaultRow({ fault, origin, isSelected, onPress }: FaultRowProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const text = describeFault(fault, origin, useTranslator());
   const facts = [text.name, text.distance, text.direction, text.slipType, text.slipRate];
   return (
@@ -68,26 +70,28 @@ function FaultRow({ fault, origin, isSelected, onPress }: FaultRowProps): ReactE
       style={[styles.row, isSelected && { backgroundColor: colors.tones.PRIMARY.tint }]}
     >
       <TraceSwatch family={SLIP_FAMILY_BY_TYPE[fault.slipType]} />
-      <View style={styles.identity}>
-        <Text variant="rowTitle" weight="500">
-          {text.name}
-        </Text>
-        <View style={styles.facts}>
-          <Text variant="caption" isSecondary>
-            {text.slipType}
+      <View style={[styles.content, !isNarrow && styles.columns]}>
+        <View style={!isNarrow && styles.identity}>
+          <Text variant="rowTitle" weight="500">
+            {text.name}
           </Text>
-          {text.slipRate !== null && (
-            <Text variant="caption" weight="500" isSecondary>
-              {text.slipRate}
+          <View style={styles.facts}>
+            <Text variant="caption" isSecondary>
+              {text.slipType}
             </Text>
-          )}
+            {text.slipRate !== null && (
+              <Text variant="caption" weight="500" isSecondary>
+                {text.slipRate}
+              </Text>
+            )}
+          </View>
         </View>
-      </View>
-      <View style={styles.position}>
-        <Text variant="rowTitle">{text.distance}</Text>
-        <Text variant="caption" isSecondary>
-          {text.direction}
-        </Text>
+        <View style={isNarrow ? styles.facts : styles.position}>
+          <Text variant="rowTitle">{text.distance}</Text>
+          <Text variant="caption" isSecondary>
+            {text.direction}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -101,7 +105,9 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: RADII.control,
   },
+  content: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   identity: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   position: { maxWidth: '40%', alignItems: 'flex-end' },
 });

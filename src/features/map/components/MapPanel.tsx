@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { useFloatingStyle } from '../../../components/map/useFloatingStyle';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { NEARBY_FAULT_RADIUS_KM } from '../../../risk/site';
 import { getErrorMessage } from '../../../store/errorMessage';
 import type { DatasetsResult } from '../../../store/useDatasets';
-import { getFloatingShadow, RADII } from '../../../theme/layout';
-import { useColors } from '../../../theme/useColors';
+import { RADII } from '../../../theme/layout';
 import type { FaultSelection } from '../hooks/useFaultSelection';
 import type { MapOrigin } from '../hooks/useMapOrigin';
 import { FaultDetails } from './FaultDetails';
@@ -23,16 +23,20 @@ interface MapPanelProps {
 
 /** Beyond this share of the window the panel scrolls, so that part of the map stays visible. */
 const MAX_HEIGHT_RATIO = 0.34;
+/** Without faults the map has little to show, and the panel's buttons matter more. */
+const MAX_STATUS_HEIGHT_RATIO = 0.5;
 
 /** The card under the map: the selected fault, or the reason why there is none. */
 export function MapPanel(props: MapPanelProps): ReactElement {
-  const colors = useColors();
+  const floatingStyle = useFloatingStyle();
   const { height } = useWindowDimensions();
+  const heightRatio = props.selection.nearbyFaults ? MAX_HEIGHT_RATIO : MAX_STATUS_HEIGHT_RATIO;
   return (
-    <View style={[styles.card, { backgroundColor: colors.card }, getFloatingShadow(colors.shadow)]}>
+    <View style={[styles.card, floatingStyle]}>
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.card, { maxHeight: height * MAX_HEIGHT_RATIO }]}
+        persistentScrollbar
+        style={[styles.card, { maxHeight: height * heightRatio }]}
         contentContainerStyle={styles.content}
       >
         <PanelContent {...props} />

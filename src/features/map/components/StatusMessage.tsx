@@ -6,6 +6,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { Tone } from '../../../theme/colors';
 
 interface StatusMessageProps {
@@ -24,11 +25,12 @@ export function StatusMessage({
   body,
   children,
 }: StatusMessageProps): ReactElement {
+  const isNarrow = useIsNarrow();
   useAnnouncement(title);
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} size={40} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} size={40} />}
         <View style={styles.text}>
           <Text variant="rowTitle" role="heading">
             {title}
