@@ -1,4 +1,3 @@
-import { DEMO_BUILDINGS } from '../dev/demoBuildings';
 import { createTranslator } from '../src/i18n/translator';
 import { getBuildingRow, swipeRow } from './support/buildingList';
 import { expect, test } from './support/test';
@@ -12,11 +11,6 @@ for (const language of ['en', 'ar'] as const) {
     await openApp({ language, buildings: ['berlin'] });
 
     await swipeRow(page, getBuildingRow(page, 'berlin'), isRtl);
-    await page
-      .getByRole('button', {
-        name: t('buildings.delete.action', { name: DEMO_BUILDINGS.berlin.name }),
-      })
-      .click();
     await page
       .getByRole('dialog')
       .getByRole('button', { name: t('common.delete') })

@@ -41,7 +41,8 @@ export function injectFailures(services: Services, deviceStore: DeviceStore): Se
     ...services,
     keyValueStorage: {
       // The settings still load, so that the app reaches the screens that read buildings.
-      getItem: (key) => (key === 'settings' ? keyValueStorage.getItem(key) : getGuardedItem(key)),
+      getItem: (key) =>
+        key.startsWith('building:') ? getGuardedItem(key) : keyValueStorage.getItem(key),
       getAllKeys: guardOperation('storageRead', keyValueStorage.getAllKeys),
       multiGet: guardOperation('storageRead', keyValueStorage.multiGet),
       setItem: guardOperation('storageWrite', keyValueStorage.setItem),

@@ -1,4 +1,3 @@
-import { DEMO_BUILDINGS } from '../../dev/demoBuildings';
 import { getBuildingRow, swipeRow } from '../support/buildingList';
 import { test } from '../support/test';
 
@@ -20,12 +19,7 @@ test('list and search', async ({ page, t, openApp, capture }) => {
 test('deletion', async ({ page, t, translator, openApp, updateDevice, capture }) => {
   await openApp({ buildings: ['avcilar', 'berlin'] });
   await swipeRow(page, getBuildingRow(page, 'avcilar'), translator.isRtl);
-  await capture('buildings-swiped');
-  await page
-    .getByRole('button', {
-      name: t('buildings.delete.action', { name: DEMO_BUILDINGS.avcilar.name }),
-    })
-    .click();
+  await page.getByRole('dialog').waitFor();
   await capture('buildings-delete');
   await updateDevice({ storageWrite: 'failing' });
   await page
@@ -33,6 +27,35 @@ test('deletion', async ({ page, t, translator, openApp, updateDevice, capture })
     .getByRole('button', { name: t('common.delete') })
     .click();
   await capture('buildings-delete-failed');
+});
+
+test('unreadable record', async ({ page, openApp, capture }) => {
+  await openApp({ buildings: ['avcilar'] });
+  await page.evaluate(() => localStorage.setItem('building:corrupt', '{'));
+  await page.reload();
+  await getBuildingRow(page, 'avcilar').waitFor();
+  await capture('buildings-unreadable');
+});
+
+for (const storageRead of ['pending', 'failing'] as const) {
+  test(`list while the read is ${storageRead}`, async ({ openApp, capture }) => {
+    await openApp({ storageRead });
+    await capture(`buildings-read-${storageRead}`);
+  });
+}
+
+test('settings that cannot be read', async ({ page, openApp, capture }) => {
+  await openApp();
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === 'settings') throw new Error('Simulated read failure');
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await page.getByRole('heading').waitFor();
+  await capture('startup-failed');
 });
 
 const COMPARISONS = [

@@ -4,13 +4,10 @@ import type { Page } from '@playwright/test';
 
 import type { Translator } from '../../src/i18n/translator';
 import { createBackupText, createRecord, createRecords } from '../../test/records';
+import { pressButton } from '../support/analysisSteps';
 import { expect, test } from '../support/test';
 
 type Translate = Translator['t'];
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openSettings(page: Page, t: Translate): Promise<void> {
   await page.getByRole('tab', { name: t('common.tab.Settings') }).click();

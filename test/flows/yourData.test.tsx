@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../analysisSteps';
 import { createBuildingInput } from '../builders';
 import { createPickedFile } from '../pickFile';
 import { createBackupText, createRecord } from '../records';
@@ -8,10 +9,6 @@ import { openSettings } from '../settingsSteps';
 
 const FLAT = createBuildingInput({ name: 'Seaside flat' });
 const HOUSE = createRecord('house', { assessmentCount: 2, input: { name: 'Village house' } });
-
-async function pressButton({ user }: RenderedApp, name: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 async function openSettingsRow(app: RenderedApp, name: string): Promise<void> {
   await openSettings(app);

@@ -26,7 +26,7 @@ export function SwipeableBuildingCard({
   const { t } = useTranslator();
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
-  // The touch that ends a swipe or closes the row must not also open the report.
+  // The touch that ends a swipe must not also open the report.
   const isSwiped = useRef(false);
   const { id, name } = summary.building;
 
@@ -39,10 +39,7 @@ export function SwipeableBuildingCard({
   const renderDeleteAction = (): ReactElement => (
     <Touchable
       aria-label={t('buildings.delete.action', { name })}
-      onPress={() => {
-        swipeable.current?.close();
-        onDelete();
-      }}
+      onPress={onDelete}
       style={[styles.action, { backgroundColor: colors.danger }]}
     >
       <Icon name="trash-can-outline" size={24} color={colors.onDanger} />
@@ -56,6 +53,12 @@ export function SwipeableBuildingCard({
     <ReanimatedSwipeable
       ref={swipeable}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      // A completed swipe asks at once, so the row never rests open. In a right-to-left layout the
+      // library's empty right panel would cover the button.
+      onSwipeableOpen={() => {
+        swipeable.current?.close();
+        onDelete();
+      }}
       onSwipeableClose={() => (isSwiped.current = false)}
       overshootLeft={false}
       overshootRight={false}

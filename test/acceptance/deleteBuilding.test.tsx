@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createBuildingInput } from '../builders';
 import { renderApp } from '../renderApp';
 
-// The swipe that reveals the button is performed in e2e/buildings.spec.ts.
+// Jest presses the row's delete button; the swipe is performed in e2e/buildings.spec.ts.
 async function requestDeletion() {
   const app = await renderApp({ buildings: [createBuildingInput({ name: 'Home' })] });
   await app.user.press(await screen.findByRole('button', { name: 'Delete Home' }));
