@@ -89,7 +89,7 @@ test('map: a short screen', async ({ page, t, variant, openMap, capture }) => {
 
 test('map: the mini map of a report', async ({ page, t, openApp, capture }) => {
   await openApp({ buildings: ['avcilar'], isOnline: false });
-  await pressButton(page, DEMO_BUILDINGS.avcilar.name);
+  await page.getByText(DEMO_BUILDINGS.avcilar.name, { exact: true }).click();
   await page.getByRole('button', { name: t('map.openMap') }).scrollIntoViewIfNeeded();
   await expect(page.getByTestId('map-land')).toBeAttached();
   await capture('map-mini');

@@ -151,6 +151,21 @@ describe('faults', () => {
     expect(screen.getByText(/does not mean no earthquakes/)).toBeOnTheScreen();
   });
 
+  it('names a subduction zone that lies beyond the range of the map', async () => {
+    const faults: DatasetOverrides['faults'] = [
+      {
+        slipType: 'SUBDUCTION_THRUST',
+        coords: [
+          [28.7, 39.479],
+          [28.75, 39.479],
+        ],
+      },
+    ];
+    await openMap({ datasetAssets: createFakeDatasetAssets({ faults }) });
+
+    expect(await screen.findByText(/^A subduction zone is 166.5 km away/)).toBeOnTheScreen();
+  });
+
   it('explains the colours in the legend', async () => {
     const app = await openMap();
 

@@ -15,7 +15,7 @@ export function MapScaleBar({ width, label, bottom }: ScaleBar & { bottom: numbe
       accessible
       role="img"
       aria-label={t('map.scale', { distance: label })}
-      style={[styles.container, { bottom }]}
+      style={[styles.container, { bottom, backgroundColor: colors.card }]}
     >
       <Text variant="caption" weight="500" maxFontSizeMultiplier={1.2}>
         {label}
@@ -26,6 +26,14 @@ export function MapScaleBar({ width, label, bottom }: ScaleBar & { bottom: numbe
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', start: GUTTER, marginBottom: 10, pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    start: GUTTER,
+    marginBottom: 6,
+    paddingHorizontal: 6,
+    paddingBottom: 4,
+    borderRadius: 6,
+    pointerEvents: 'none',
+  },
   bar: { height: 5, marginTop: -2, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -8,6 +8,7 @@ import type { MapSurfaceProps } from '../../services/types';
 import { GUTTER } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { MapButton } from './MapButton';
+import { MapButtonColumn } from './MapButtonColumn';
 import { MapNotice } from './MapNotice';
 import { SvgMap } from './SvgMap';
 import { useTileMapStatus } from './useTileMapStatus';
@@ -17,7 +18,7 @@ interface MapViewProps extends MapSurfaceProps {
 }
 
 const ZOOM_FACTOR = 2.5;
-/** Clears the vector map's scale bar and the tile map's logo. */
+/** Clears the notice above, and the scale bar or the tile map's logo below. */
 const ZOOM_BUTTONS_OFFSET = 40;
 
 /** Fills its parent with the tile map, or with the vector map and the reason for it. */
@@ -60,7 +61,11 @@ export function MapView({ accessibilityLabel, ...props }: MapViewProps): ReactEl
         </>
       )}
       {props.isInteractive && (
-        <View style={[styles.zoomButtons, { bottom: bottom + ZOOM_BUTTONS_OFFSET }]}>
+        <MapButtonColumn
+          side="start"
+          top={top + ZOOM_BUTTONS_OFFSET}
+          bottom={bottom + ZOOM_BUTTONS_OFFSET}
+        >
           <MapButton
             icon="plus"
             label={t('map.zoomIn')}
@@ -71,7 +76,7 @@ export function MapView({ accessibilityLabel, ...props }: MapViewProps): ReactEl
             label={t('map.zoomOut')}
             onPress={() => moveCamera(zoomCamera(camera, 1 / ZOOM_FACTOR))}
           />
-        </View>
+        </MapButtonColumn>
       )}
     </View>
   );
@@ -87,5 +92,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   cornerNotice: { position: 'absolute', end: 8, bottom: 8, maxWidth: '60%' },
-  zoomButtons: { position: 'absolute', start: GUTTER, gap: 8 },
 });

@@ -43,8 +43,9 @@ function MeasuredSvgMap(props: MapSurfaceProps & { size: Size }): ReactElement {
   const overscan = isInteractive ? OVERSCAN : 0;
   const canvasViewport = useMemo(() => expandViewport(viewport, overscan), [viewport, overscan]);
   const geometry = useMemo(
-    () => buildMapGeometry({ viewport: canvasViewport, overlays, land, colors, translator }),
-    [canvasViewport, overlays, land, colors, translator],
+    () =>
+      buildMapGeometry({ viewport: canvasViewport, padding, overlays, land, colors, translator }),
+    [canvasViewport, padding, overlays, land, colors, translator],
   );
 
   const tap = Gesture.Tap()

@@ -3,7 +3,7 @@ import type { Coordinates } from '../../geo/types';
 import type { Translator } from '../../i18n/translator';
 import { type NearbyFault, SLIP_FAMILY_BY_TYPE } from '../../risk/site';
 
-export interface FaultText {
+interface FaultText {
   name: string;
   slipType: string;
   /** The slip type in everyday words. */

@@ -1,5 +1,4 @@
 import type { PolygonDataset } from '../../datasets/types';
-import { unprojectLatitude } from '../../geo/mercator';
 import type { Translator } from '../../i18n/translator';
 import type { Colors } from '../../theme/colors';
 import { layoutPins, layoutRingLabels, type PinMarker, type RingLabel } from './markers';
@@ -15,11 +14,19 @@ import {
   type MapShape,
   type ProjectedTrace,
 } from './shapes';
-import type { MapOverlays, Point } from './types';
-import { getKmPerPoint, projectVisiblePoint, type Viewport } from './viewport';
+import type { MapOverlays, MapPadding, Point } from './types';
+import {
+  getCamera,
+  getKmPerPoint,
+  NO_PADDING,
+  projectVisiblePoint,
+  type Viewport,
+} from './viewport';
 
-export interface MapGeometryInput {
+interface MapGeometryInput {
   viewport: Viewport;
+  /** The scale bar holds for the middle of the area that this leaves uncovered. */
+  padding?: MapPadding;
   overlays: MapOverlays;
   /** Null while the datasets are unavailable. */
   land: PolygonDataset | null;
@@ -45,9 +52,9 @@ export interface MapGeometry {
 const MIN_LAND_KM_PER_POINT = 0.02;
 
 export function buildMapGeometry(input: MapGeometryInput): MapGeometry {
-  const { viewport, overlays, land, colors, translator } = input;
+  const { viewport, padding = NO_PADDING, overlays, land, colors, translator } = input;
   const { devicePosition, droppedPin } = overlays;
-  const kmPerPoint = getKmPerPoint(viewport, unprojectLatitude(viewport.centerNorthing));
+  const kmPerPoint = getKmPerPoint(viewport, getCamera(viewport, padding).center.lat);
   const isLandDrawn = land !== null && kmPerPoint >= MIN_LAND_KM_PER_POINT;
   const traces = (overlays.traces ?? [])
     .map((trace) => ({ trace, lines: projectLine(viewport, trace.coords) }))

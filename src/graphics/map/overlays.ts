@@ -8,9 +8,9 @@ import { NEARBY_FAULT_RADIUS_KM, type NearbyFault, SLIP_FAMILY_BY_TYPE } from '.
 import type { BuildingPin, MapCamera, MapOverlays, MapRing, MapTrace } from './types';
 
 /** `nearestFault` frames the building with that fault; `region` frames the distance rings. */
-export type MapFraming = 'nearestFault' | 'region';
+type MapFraming = 'nearestFault' | 'region';
 
-export interface AssessmentMap {
+interface AssessmentMap {
   camera: MapCamera;
   overlays: MapOverlays;
 }

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '../../../components/Button';
 import { useFloatingStyle } from '../../../components/map/useFloatingStyle';
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { NEARBY_FAULT_RADIUS_KM } from '../../../risk/site';
 import { getErrorMessage } from '../../../store/errorMessage';
 import type { DatasetsResult } from '../../../store/useDatasets';
 import { RADII } from '../../../theme/layout';
@@ -12,6 +11,7 @@ import type { FaultSelection } from '../hooks/useFaultSelection';
 import type { MapOrigin } from '../hooks/useMapOrigin';
 import { FaultDetails } from './FaultDetails';
 import { LocationHelp } from './LocationHelp';
+import { NoFaultMessage } from './NoFaultMessage';
 import { ProgressMessage, StatusMessage } from './StatusMessage';
 
 interface MapPanelProps {
@@ -52,7 +52,7 @@ function PanelContent({
   onChooseBuilding,
 }: MapPanelProps): ReactElement {
   const translator = useTranslator();
-  const { t, formatRadius } = translator;
+  const { t } = translator;
   if (datasetsResult.status === 'failed') {
     return (
       <StatusMessage
@@ -68,18 +68,11 @@ function PanelContent({
   if (!coordinates && device.isLocating)
     return <ProgressMessage label={t('map.status.locating')} />;
   if (!coordinates) return <LocationHelp device={device} onChooseBuilding={onChooseBuilding} />;
-  if (!nearbyFaults) return <ProgressMessage label={t('map.status.loading')} />;
-  if (!selectedFault) {
-    return (
-      <StatusMessage
-        icon="information-outline"
-        tone="NEUTRAL"
-        title={t('map.status.noFaultTitle', { distance: formatRadius(NEARBY_FAULT_RADIUS_KM) })}
-        body={t('map.status.noFaultBody')}
-      />
-    );
-  }
-  const isNearest = selectedFault === nearbyFaults[0];
+  if (datasetsResult.status === 'loading')
+    return <ProgressMessage label={t('map.status.loading')} />;
+  if (!selectedFault)
+    return <NoFaultMessage faults={datasetsResult.datasets.faults} origin={coordinates} />;
+  const isNearest = selectedFault === nearbyFaults?.[0];
   return <FaultDetails fault={selectedFault} origin={coordinates} isNearest={isNearest} />;
 }
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { MapButton } from '../../../components/map/MapButton';
+import { MapButtonColumn } from '../../../components/map/MapButtonColumn';
 import { MapTopCard } from '../../../components/map/MapTopCard';
 import { MapView } from '../../../components/map/MapView';
 import { useLayoutSize } from '../../../components/map/useLayoutSize';
@@ -75,7 +76,7 @@ export function MapScreen(): ReactElement {
         />
       </View>
       {origin.coordinates && (
-        <View style={[styles.buttons, { bottom: padding.bottom + CARD_GAP }]}>
+        <MapButtonColumn side="end" top={padding.top} bottom={padding.bottom + CARD_GAP}>
           {selectedFault && (
             <MapButton
               icon="format-list-bulleted"
@@ -93,7 +94,7 @@ export function MapScreen(): ReactElement {
             label={t('map.recentre')}
             onPress={selection.resetCamera}
           />
-        </View>
+        </MapButtonColumn>
       )}
       <View
         onLayout={onFooterLayout}
@@ -137,5 +138,4 @@ export function MapScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between' },
   bar: { paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
-  buttons: { position: 'absolute', end: GUTTER, gap: 8 },
 });
