@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     marginTop: 8,
     pointerEvents: 'none',
   },
-  cornerNotice: { position: 'absolute', end: 8, bottom: 8, maxWidth: '60%' },
+  cornerNotice: { position: 'absolute', end: 8, bottom: 8, maxWidth: '52%' },
 });
