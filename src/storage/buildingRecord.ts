@@ -14,6 +14,11 @@ export interface BuildingSummary {
   assessmentCount: number;
 }
 
+export interface LoadedBuildings {
+  summaries: BuildingSummary[];
+  unreadableRecordCount: number;
+}
+
 export function summarizeRecord({ id, assessments }: BuildingRecord): BuildingSummary {
   const [latestAssessment] = assessments;
   const firstAssessment = assessments.at(-1) ?? latestAssessment;

@@ -169,3 +169,16 @@ test('removing all buildings removes unreadable records and keeps other keys', a
 
   expect([...storage.entries.keys()]).toEqual(['settings']);
 });
+
+test('a restore returns the buildings that the next launch loads', async () => {
+  const { storage, repository } = setUpRepository();
+  await repository.restoreRecords([createRecord('kept'), createRecord('merged')]);
+  await storage.setItem('building:corrupt', '{');
+
+  const result = await repository.restoreRecords([
+    createRecord('merged', { assessmentCount: 2 }),
+    createRecord('added'),
+  ]);
+
+  expect(result).toEqual(await createBuildingRepository(storage).loadSummaries());
+});

@@ -4,6 +4,7 @@ import type { ProgressListener } from './batches';
 import {
   type BuildingRecord,
   type BuildingSummary,
+  type LoadedBuildings,
   prependAssessment,
   summarizeRecord,
 } from './buildingRecord';
@@ -12,11 +13,6 @@ import { createRecordTable } from './recordTable';
 import { planRestore, type RestoreSummary } from './restorePlan';
 import { StorageError } from './storageError';
 import { createTaskQueue } from './taskQueue';
-
-export interface LoadedBuildings {
-  summaries: BuildingSummary[];
-  unreadableRecordCount: number;
-}
 
 /** Runs its operations one at a time, so overlapping calls cannot lose an update. */
 export interface BuildingRepository {
@@ -31,7 +27,11 @@ export interface BuildingRepository {
   exportRecords(onProgress?: ProgressListener): Promise<EncodedRecord[]>;
   /** Reports what `restoreRecords` would do, or throws the limit that it would exceed. */
   previewRestore(records: readonly VerifiedRecord[]): Promise<RestoreSummary>;
-  restoreRecords(records: readonly VerifiedRecord[], onProgress?: ProgressListener): Promise<void>;
+  /** Returns every building as it is afterwards, which saves reading and verifying them again. */
+  restoreRecords(
+    records: readonly VerifiedRecord[],
+    onProgress?: ProgressListener,
+  ): Promise<LoadedBuildings>;
 }
 
 export function createBuildingRepository(storage: KeyValueStorage): BuildingRepository {
@@ -85,8 +85,9 @@ export function createBuildingRepository(storage: KeyValueStorage): BuildingRepo
 
     restoreRecords: (records, onProgress) =>
       enqueueTask(async () => {
-        const { changedRecords } = await planRestore(table, records);
+        const { changedRecords, result } = await planRestore(table, records);
         await table.write(changedRecords, onProgress);
+        return result;
       }),
   };
 }

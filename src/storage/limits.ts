@@ -7,7 +7,7 @@ export const MAX_BACKUP_MEGABYTES = 64;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 /** Android writes an entry over 2 MiB without an error, then cannot read it. */
-export const MAX_RECORD_BYTES = 2_000_000;
+const MAX_RECORD_BYTES = 2_000_000;
 
 /** Leaves room for a backup's header and separators, so that every backup can be restored. */
 export const MAX_TOTAL_RECORD_BYTES = MAX_BACKUP_BYTES - 64 * 1024;

@@ -1,4 +1,9 @@
-import { mergeRecords } from './buildingRecord';
+import {
+  type BuildingSummary,
+  type LoadedBuildings,
+  mergeRecords,
+  summarizeRecord,
+} from './buildingRecord';
 import { type EncodedRecord, encodeRecord, type VerifiedRecord } from './recordCodec';
 import type { RecordTable } from './recordTable';
 
@@ -15,6 +20,8 @@ export interface RestoreSummary {
 interface RestorePlan {
   summary: RestoreSummary;
   changedRecords: EncodedRecord[];
+  /** Every building as it will be once `changedRecords` are written. */
+  result: LoadedBuildings;
 }
 
 /** Works out the writes that merge `incomingRecords`, whose ids are distinct, into `table`. */
@@ -24,6 +31,7 @@ export async function planRestore(
 ): Promise<RestorePlan> {
   const unmatchedById = new Map(incomingRecords.map((incoming) => [incoming.record.id, incoming]));
   const changedRecords: EncodedRecord[] = [];
+  const summaries: BuildingSummary[] = [];
   const summary: RestoreSummary = {
     addedBuildingCount: 0,
     updatedBuildingCount: 0,
@@ -34,9 +42,9 @@ export async function planRestore(
 
   const unreadableIds = await table.scan(({ record: local }) => {
     const incoming = unmatchedById.get(local.id);
-    if (!incoming) return;
-    unmatchedById.delete(local.id);
-    const merged = mergeRecords(local, incoming.record);
+    const merged = incoming ? mergeRecords(local, incoming.record) : local;
+    summaries.push(summarizeRecord(merged));
+    if (!unmatchedById.delete(local.id)) return;
     const addedCount = merged.assessments.length - local.assessments.length;
     if (addedCount === 0) {
       summary.unchangedBuildingCount += 1;
@@ -48,10 +56,15 @@ export async function planRestore(
   });
 
   summary.blockedBuildingCount = unreadableIds.filter((id) => unmatchedById.delete(id)).length;
-  for (const { encoded } of unmatchedById.values()) {
+  for (const { record, encoded } of unmatchedById.values()) {
     summary.addedBuildingCount += 1;
     summary.addedAssessmentCount += encoded.assessmentCount;
     changedRecords.push(encoded);
+    summaries.push(summarizeRecord(record));
   }
-  return { summary, changedRecords };
+  return {
+    summary,
+    changedRecords,
+    result: { summaries, unreadableRecordCount: unreadableIds.length },
+  };
 }

@@ -4,6 +4,7 @@ import { type Backup, parseBackup } from '../storage/backupFormat';
 import type { ProgressListener } from '../storage/batches';
 import type { RestoreSummary } from '../storage/restorePlan';
 import { withErrorCode } from '../storage/storageError';
+import { buildingsActions } from './buildings';
 import { loadBuildings } from './buildingThunks';
 import type { AppThunk } from './types';
 
@@ -42,10 +43,12 @@ export function previewRestore(
 export function restoreBackup(backup: Backup, onProgress?: ProgressListener): AppThunk {
   return async (dispatch, _getState, { buildingRepository }) => {
     try {
-      await buildingRepository.restoreRecords(backup.records, onProgress);
-    } finally {
+      const buildings = await buildingRepository.restoreRecords(backup.records, onProgress);
+      dispatch(buildingsActions.buildingsLoaded(buildings));
+    } catch (error) {
       // A failure may have written some of the records.
       await dispatch(loadBuildings());
+      throw error;
     }
   };
 }

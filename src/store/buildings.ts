@@ -1,7 +1,10 @@
 import { createSelector, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type BuildingSummary, compareNewestFirst } from '../storage/buildingRecord';
-import type { LoadedBuildings } from '../storage/buildingRepository';
+import {
+  type BuildingSummary,
+  compareNewestFirst,
+  type LoadedBuildings,
+} from '../storage/buildingRecord';
 import type { BuildingsState, LoadStatus, RootState } from './types';
 
 export type { BuildingSummary };
