@@ -37,7 +37,7 @@ export function writeAssets(directory: string, encoded: EncodedDatasets, manifes
   writeFileAtomically(manifestPath, `${JSON.stringify(manifest, null, 2)}\n`);
 }
 
-export function readAssets(directory: string): EncodedDatasets {
+function readAssets(directory: string): EncodedDatasets {
   const entries = DATASET_NAMES.map((name) => [
     name,
     gunzipSync(readFileSync(getAssetPath(directory, name))),

@@ -13,7 +13,7 @@ const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]
 const LATIN_AND_ARABIC_MARKS = /[\u0300-\u036f\u0640\u064b-\u065f]/g;
 
 /** Folds case, accents and character width, so that "avcilar" matches "Avcılar". */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -38,11 +38,11 @@ const FRONT_WIDTH_RATIO = 0.8;
 const MIN_DETAILED_UNIT = 13;
 const MIN_COURSE_HEIGHT = 2.8;
 
-export function getFrontBox(box: Box): Box {
+function getFrontBox(box: Box): Box {
   return getSubBox(box, 0, 0, FRONT_WIDTH_RATIO, 1);
 }
 
-export function getSideBox(box: Box): Box {
+function getSideBox(box: Box): Box {
   return getSubBox(box, FRONT_WIDTH_RATIO, 0, 1 - FRONT_WIDTH_RATIO, 1);
 }
 
