@@ -1,10 +1,10 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- `require` evaluates only the active language. */
 import type { Language } from './languages';
 
 interface TerritoryFile {
   main: Record<string, { localeDisplayNames: { territories: Record<string, string> } }>;
 }
 
+// An import would evaluate all 12 files at start-up.
 const TERRITORY_LOADERS: Record<Language, () => TerritoryFile> = {
   tr: () => require('cldr-localenames-full/main/tr/territories.json'),
   en: () => require('cldr-localenames-full/main/en-GB/territories.json'),

@@ -16,7 +16,7 @@ export function createTranslate(language: Language, { formatNumber }: LocaleForm
     { [language]: loadMessages(language) },
     { locale: language, missingBehavior: 'error' },
   );
-  const pluralizer = pluralRules.en;
+  const pluralizer = pluralRules[language === 'pt' ? 'pt_PT' : language];
   i18n.pluralization.register(language, adaptPluralRule({ pluralizer, includeZero: false }));
 
   const formatParam = (name: string, value: unknown): string => {

@@ -10,7 +10,7 @@ async function launchOnReport(options: Parameters<typeof renderApp>[0] = {}): Pr
     buildings: [createBuildingInput({ name: 'Avcılar flat' })],
     ...options,
   });
-  await app.user.press(await screen.findByRole('button', { name: /^Avcılar flat/ }));
+  await app.user.press(await screen.findByRole('button', { name: /^Avcılar flat,/ }));
   return app;
 }
 
