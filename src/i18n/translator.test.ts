@@ -34,6 +34,16 @@ describe('t', () => {
   });
 });
 
+describe('a message inside an Arabic message', () => {
+  it('stays right-to-left when it has only placeholders', () => {
+    const { t } = createTranslator('ar', 'KM');
+    const buildings = t('comparison.differences.building', { name: 'Flat', value: 'ZE' });
+    expect(t('comparison.differences.highest', { buildings })).toContain(
+      `\u2067${buildings}\u2069`,
+    );
+  });
+});
+
 describe('distances', () => {
   it.each([
     [4.97, '4.9 km'],

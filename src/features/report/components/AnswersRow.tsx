@@ -30,7 +30,7 @@ export function AnswersRow({ answers }: { answers: ReportModel['answers'] }): Re
                 weight="500"
                 color={isAssumed ? colors.tones.MODERATE.text : colors.text}
                 selectable
-                style={styles.text}
+                style={[styles.text, key === 'notes' && styles.userText]}
               >
                 {value}
               </Text>
@@ -48,4 +48,6 @@ const styles = StyleSheet.create({
   rows: { gap: 10, paddingBottom: 8, paddingEnd: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 16 },
   text: { flexShrink: 1 },
+  // Notes may run in another direction than the app's language.
+  userText: { writingDirection: 'auto' },
 });

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { I18nManager, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BuildingDiagram } from '../../../components/BuildingDiagram';
 import { Pill } from '../../../components/Pill';
 import { ReferralMark } from '../../../components/ReferralMark';
 import { Text } from '../../../components/Text';
 import { SCENE_GROUND_RATIO } from '../../../graphics/buildingDrawing';
+import { isolateLtrText } from '../../../i18n/bidi';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { ScoreSection } from '../../../reporting/reportTypes';
 import type { Assessment } from '../../../risk/assessment';
@@ -63,10 +64,11 @@ export function ScoreScene({ score, assessment }: ScoreSceneProps): ReactElement
         </Text>
         {/* The score bar and the referral card below speak the same content. */}
         <View aria-hidden>
-          <View style={styles.numerals}>
+          {/* "59/100" reads left to right in every language. */}
+          <View style={[styles.numerals, I18nManager.isRTL && styles.rtlNumerals]}>
             <Text variant="score">{score.valueText}</Text>
             <Text variant="cardTitle" weight="400" isSecondary maxFontSizeMultiplier={1.2}>
-              /{formatNumber(MAX_SCORE)}
+              {isolateLtrText(`/${formatNumber(MAX_SCORE)}`)}
             </Text>
           </View>
           <View style={styles.pills}>
@@ -87,4 +89,5 @@ const styles = StyleSheet.create({
   text: { width: '52%', paddingStart: 20, paddingTop: 18 },
   pills: { gap: 6 },
   numerals: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  rtlNumerals: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
 });
