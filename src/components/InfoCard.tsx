@@ -6,6 +6,7 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 interface InfoCardProps {
   icon: IconName;
@@ -15,8 +16,9 @@ interface InfoCardProps {
 }
 
 export function InfoCard({ icon, tone, title, message }: InfoCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
-    <Card style={styles.card}>
+    <Card style={!isNarrow && styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
         <Text variant="rowTitle" role="heading">
@@ -28,4 +30,7 @@ export function InfoCard({ icon, tone, title, message }: InfoCardProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row' }, content: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  content: { flexShrink: 1, gap: 2 },
+});

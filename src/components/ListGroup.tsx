@@ -6,6 +6,7 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import { RADII } from '../theme/layout';
 import { useColors } from '../theme/useColors';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ListGroupProps {
   title?: string;
@@ -16,6 +17,7 @@ interface ListGroupProps {
 export function ListGroup({ title, children }: ListGroupProps): ReactElement {
   const { toUpperCase } = useTranslator();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.group}>
       {title !== undefined && (
@@ -33,7 +35,7 @@ export function ListGroup({ title, children }: ListGroupProps): ReactElement {
       <View style={[styles.card, { backgroundColor: colors.card }]}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
-            {index > 0 && <Divider style={styles.divider} />}
+            {index > 0 && <Divider style={{ marginStart: isNarrow ? 16 : 64 }} />}
             {row}
           </Fragment>
         ))}
@@ -46,5 +48,4 @@ const styles = StyleSheet.create({
   group: { gap: 8, marginTop: 6 },
   title: { marginHorizontal: 4 },
   card: { borderRadius: RADII.group, overflow: 'hidden' },
-  divider: { marginStart: 64 },
 });

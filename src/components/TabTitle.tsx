@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GUTTER } from '../theme/layout';
+import { GUTTER, MIN_TARGET_SIZE } from '../theme/layout';
 import { Text } from './Text';
 
 interface TabTitleProps {
@@ -14,31 +14,30 @@ interface TabTitleProps {
 /** The large title that a tab shows in place of a header bar. */
 export function TabTitle({ title, subtitle, children }: TabTitleProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.titles}>
-        <Text variant="title" role="heading">
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <Text variant="title" role="heading" style={styles.title}>
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text isSecondary maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        )}
+        {children}
       </View>
-      {children}
+      {subtitle !== undefined && (
+        <Text isSecondary maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingStart: GUTTER + 4, paddingEnd: GUTTER, paddingTop: 8, paddingBottom: 12 },
   row: {
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: GUTTER,
-    paddingTop: 12,
-    paddingBottom: 10,
+    columnGap: 8,
   },
-  titles: { flexGrow: 1, flexShrink: 1, marginStart: 4 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { MIN_TARGET_SIZE } from '../../../theme/layout';
+import { GUTTER, MIN_TARGET_SIZE } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
 import { SORT_ORDERS, type SortOrder } from '../buildingOrder';
 
@@ -17,7 +17,15 @@ export function SortChips({ value, onChange }: SortChipsProps): ReactElement {
   const { t } = useTranslator();
   const colors = useColors();
   return (
-    <View role="radiogroup" aria-label={t('buildings.sort.label')} style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      role="radiogroup"
+      aria-label={t('buildings.sort.label')}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {SORT_ORDERS.map((order) => {
         const isSelected = order === value;
         const label = t(`buildings.sort.${order}`);
@@ -36,12 +44,14 @@ export function SortChips({ value, onChange }: SortChipsProps): ReactElement {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  // Long labels scroll to the edges of the screen.
+  scroller: { marginHorizontal: -GUTTER },
+  row: { paddingHorizontal: GUTTER, gap: 8 },
   chip: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

@@ -4,14 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Disclosure } from '../../../components/Disclosure';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { ReportModel } from '../../../reporting/reportTypes';
 import { useColors } from '../../../theme/useColors';
 
 export function AnswersRow({ answers }: { answers: ReportModel['answers'] }): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const summary = (
     <View style={styles.summary}>
-      <IconTile icon="clipboard-text-outline" />
+      {!isNarrow && <IconTile icon="clipboard-text-outline" />}
       <Text variant="rowTitle" weight="500" style={styles.text}>
         {answers.title}
       </Text>

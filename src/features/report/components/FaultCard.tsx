@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { FaultMiniMap } from '../../../components/map/FaultMiniMap';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { ReportModel } from '../../../reporting/reportTypes';
 import type { Assessment } from '../../../risk/assessment';
 
@@ -16,6 +17,7 @@ interface FaultCardProps {
 
 export function FaultCard({ assessment, report }: FaultCardProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { fault, siteNotices } = report;
   const openMap = (): void =>
     navigation.navigate(
@@ -32,8 +34,8 @@ export function FaultCard({ assessment, report }: FaultCardProps): ReactElement 
           <Text variant="caption" weight="500" role="heading" isSecondary>
             {fault.title}
           </Text>
-          <View accessible style={styles.fault}>
-            <View style={styles.names}>
+          <View accessible style={!isNarrow && styles.fault}>
+            <View style={!isNarrow && styles.names}>
               <Text variant="rowTitle">{fault.name}</Text>
               {fault.details.length > 0 && <Text isSecondary>{fault.details.join(' · ')}</Text>}
             </View>

@@ -5,7 +5,8 @@ import { Text } from '../../../components/Text';
 import { RADII } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
 
-const MIN_TILE_WIDTH = 76;
+/** The width that a row needs at the default text size; the tiles share it. */
+const MIN_ROW_WIDTH = 228;
 
 interface StatTilesProps {
   tiles: { value: string; captions: string[] }[];
@@ -14,7 +15,7 @@ interface StatTilesProps {
 /** A row of figures, which wraps where they do not fit side by side. */
 export function StatTiles({ tiles }: StatTilesProps): ReactElement {
   const colors = useColors();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = (MIN_ROW_WIDTH / Math.max(tiles.length, 2)) * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {tiles.map(({ value, captions }, index) => (
@@ -41,7 +42,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
     flexGrow: 1,
-
     padding: 8,
     paddingVertical: 10,
     borderRadius: RADII.control,

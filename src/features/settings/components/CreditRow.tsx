@@ -23,7 +23,7 @@ export function CreditRow({ title, source, note, license }: CreditRowProps): Rea
   return (
     <View style={styles.row}>
       <Text variant="rowTitle">{title}</Text>
-      <Text>{isolateLtrText(source)}</Text>
+      <Text maxFontSizeMultiplier={1.5}>{isolateLtrText(source)}</Text>
       {note !== undefined && (
         <Text variant="caption" isSecondary>
           {note}

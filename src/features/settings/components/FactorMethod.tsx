@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Disclosure } from '../../../components/Disclosure';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { FACTOR_ICONS } from '../../../reporting/reportIcons';
 import type { FactorKey } from '../../../risk/assessment';
@@ -21,6 +22,7 @@ interface FactorMethodProps {
 export function FactorMethod({ factorKey, rows }: FactorMethodProps): ReactElement {
   const { t, formatPercent } = useTranslator();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const factor = t(`terms.factor.${factorKey}`);
   const weight = formatPercent(WEIGHT_PERCENTS[factorKey] / 100);
   return (
@@ -28,11 +30,13 @@ export function FactorMethod({ factorKey, rows }: FactorMethodProps): ReactEleme
       label={t('method.factorWeight', { factor, weight })}
       summary={
         <View style={styles.row}>
-          <IconTile icon={FACTOR_ICONS[factorKey]} />
-          <Text variant="rowTitle" weight="500" style={styles.fill}>
+          {!isNarrow && <IconTile icon={FACTOR_ICONS[factorKey]} />}
+          <Text variant="rowTitle" weight="500" maxFontSizeMultiplier={1.5} style={styles.fill}>
             {factor}
           </Text>
-          <Text variant="rowTitle">{weight}</Text>
+          <Text variant="rowTitle" maxFontSizeMultiplier={1.5}>
+            {weight}
+          </Text>
         </View>
       }
     >
