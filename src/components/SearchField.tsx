@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
+/** A shorter list is shown without a search field. */
+export const MIN_SEARCHABLE_COUNT = 8;
+
 interface SearchFieldProps {
   label: string;
   value: string;

@@ -1,23 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { RADII } from '../theme/layout';
 import { useColors } from '../theme/useColors';
 import { SkylineIllustration } from './SkylineIllustration';
+import { useLayoutSize } from './useLayoutSize';
 
 const ENTER_ANIMATION = FadeInDown.duration(400);
 
 /** The welcome illustration, which grows into the space that the text around it leaves. */
 export function SkylineCard(): ReactElement {
   const colors = useColors();
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const [size, onLayout] = useLayoutSize();
   return (
     <Animated.View
       entering={ENTER_ANIMATION}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={onLayout}
       style={[styles.card, { backgroundColor: colors.tones.PRIMARY.tint }]}
     >
       {size && <SkylineIllustration {...size} />}

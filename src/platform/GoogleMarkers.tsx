@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { Fragment, type ReactElement, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { type MapMarker, type MapMarkerProps, Marker } from 'react-native-maps';
 
@@ -11,28 +11,20 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import type { MapSurfaceProps } from '../services/types';
 import { useAppTheme } from '../theme/useColors';
 import { convertToLatLng } from './googleCamera';
+import { Z_INDEX } from './googleZIndex';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const TIP_ANCHOR = { x: 0.5, y: 1 };
 
 interface BitmapMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
   coordinates: Coordinates;
-  /** Changes whenever the children look different. */
-  contentKey?: string;
 }
 
-/** Google draws a marker's children into a bitmap: here once for each content, not every frame. */
-function BitmapMarker({
-  coordinates,
-  contentKey = '',
-  children,
-  ...markerProps
-}: BitmapMarkerProps): ReactElement {
+/** Google draws a marker's children into a bitmap: here once on mount, not every frame. */
+function BitmapMarker({ coordinates, children, ...markerProps }: BitmapMarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
-  const { dark: isDark } = useAppTheme();
   return (
     <Marker
-      key={`${contentKey},${isDark}`}
       ref={markerRef}
       coordinate={convertToLatLng(coordinates)}
       tracksViewChanges={false}
@@ -57,39 +49,51 @@ export function GoogleMarkers({
   const { buildingPins, devicePosition, droppedPin } = overlays;
   const translator = useTranslator();
   const pins = useMemo(() => layoutPins(viewport, buildingPins ?? []), [viewport, buildingPins]);
+  const ringLabels = layoutRingLabels(viewport, overlays);
+  const { dark: isDark } = useAppTheme();
+  // Changes with the set of markers and with the content of any bitmap, but not with a position.
+  const markersKey = JSON.stringify([
+    isDark,
+    ringLabels.map(({ text }) => text),
+    devicePosition !== undefined,
+    droppedPin !== undefined,
+    pins.map((marker) => [marker.pin.id, describeBuildingMarker(marker, translator)]),
+  ]);
   return (
-    <>
-      {layoutRingLabels(viewport, overlays).map(({ text, coordinates }) => (
-        <BitmapMarker key={text} coordinates={coordinates} anchor={CENTER_ANCHOR} tappable={false}>
+    <Fragment key={markersKey}>
+      {ringLabels.map(({ text, coordinates }) => (
+        <BitmapMarker
+          key={text}
+          coordinates={coordinates}
+          anchor={CENTER_ANCHOR}
+          zIndex={Z_INDEX.ringLabel}
+          tappable={false}
+        >
           <RingLabelMarker text={text} />
         </BitmapMarker>
       ))}
       {devicePosition && (
-        <BitmapMarker coordinates={devicePosition} anchor={CENTER_ANCHOR} zIndex={1}>
+        <BitmapMarker coordinates={devicePosition} anchor={CENTER_ANCHOR} zIndex={Z_INDEX.device}>
           <DeviceMarker />
         </BitmapMarker>
       )}
       {droppedPin && (
-        <BitmapMarker coordinates={droppedPin} anchor={TIP_ANCHOR} zIndex={2}>
+        <BitmapMarker coordinates={droppedPin} anchor={TIP_ANCHOR} zIndex={Z_INDEX.pin}>
           <DroppedPinMarker />
         </BitmapMarker>
       )}
-      {pins.map((marker) => {
-        const description = describeBuildingMarker(marker, translator);
-        return (
-          <BitmapMarker
-            key={marker.pin.id}
-            contentKey={description}
-            accessibilityLabel={description}
-            coordinates={marker.pin.coordinates}
-            anchor={TIP_ANCHOR}
-            zIndex={2}
-            onPress={() => onBuildingPress?.(marker.pin.id)}
-          >
-            <BuildingMarker {...marker} />
-          </BitmapMarker>
-        );
-      })}
-    </>
+      {pins.map((marker) => (
+        <BitmapMarker
+          key={marker.pin.id}
+          accessibilityLabel={describeBuildingMarker(marker, translator)}
+          coordinates={marker.pin.coordinates}
+          anchor={TIP_ANCHOR}
+          zIndex={Z_INDEX.pin}
+          onPress={() => onBuildingPress?.(marker.pin.id)}
+        >
+          <BuildingMarker {...marker} />
+        </BitmapMarker>
+      ))}
+    </Fragment>
   );
 }

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createAssessment } from '../../test/builders';
 import { advanceTime } from '../../test/renderApp';
 import { layoutMap, renderMapComponent } from '../../test/renderMapComponent';
 import { buildBuildingPin } from '../graphics/map/overlays';
-import type { MapTrace } from '../graphics/map/types';
+import type { MapOverlays, MapTrace } from '../graphics/map/types';
 import type { TileMapProps } from '../services/types';
 import { LIGHT_COLORS } from '../theme/colors';
 import { DARK_TILE_STYLE } from '../theme/tileMapStyles';
@@ -12,13 +13,20 @@ import { GoogleTileMap } from './GoogleTileMap';
 
 const mockNativeMethods = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
 
+let mockIsFocused = true;
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => mockIsFocused,
+}));
+
 jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const { createElement, useId, useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   const createMock = (testID: string) =>
     function MockComponent({ ref, ...props }: { ref?: unknown }) {
       useImperativeHandle(ref, () => mockNativeMethods);
-      return createElement(View, { ...props, testID });
+      return createElement(View, { ...props, testID, instanceId: useId() });
     };
   return {
     __esModule: true,
@@ -201,4 +209,67 @@ it('disables gestures when it is not interactive', async () => {
   await renderReadyMap({ isInteractive: false });
 
   expect(getNativeMap().props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
+});
+
+describe('native children', () => {
+  const OTHER_TRACE = { ...TRACE, id: 'f8' };
+  const OTHER_PIN = { ...PIN, id: 'other', coordinates: { lat: 0.5, lon: 179.2 } };
+  const OVERLAYS: MapOverlays = {
+    traces: [{ ...TRACE, isHighlighted: true }, OTHER_TRACE],
+    connector: [CAMERA.center, { lat: 1, lon: 179.8 }],
+    buildingPins: [PIN, OTHER_PIN],
+  };
+
+  /** In the order in which React Native mounts them. */
+  function getChildIds(): string[] {
+    return screen
+      .getAllByTestId(/^(circle|polyline|marker)$/)
+      .sort((first, second) => (first.props.zIndex ?? 0) - (second.props.zIndex ?? 0))
+      .map(({ props }) => props.instanceId);
+  }
+
+  it.each<[string, MapOverlays]>([
+    ['a new selection', { traces: [TRACE, { ...OTHER_TRACE, isHighlighted: true }] }],
+    ['a new trace', { traces: [{ ...TRACE, id: 'f1' }, ...OVERLAYS.traces!] }],
+    ['a new score', { buildingPins: [{ ...PIN, score: PIN.score + 1 }, OTHER_PIN] }],
+    ['a new order of pins', { buildingPins: [OTHER_PIN, PIN] }],
+    ['a first fix', { devicePosition: { ...CAMERA.center, accuracyM: 18 } }],
+    ['a dropped pin', { droppedPin: CAMERA.center }],
+  ])('are only appended, never inserted or moved, after %s', async (_change, changes) => {
+    await renderReadyMap({ overlays: OVERLAYS });
+    const previousIds = getChildIds();
+
+    screen.rerender(createMap({ overlays: { ...OVERLAYS, ...changes } }));
+
+    const ids = getChildIds();
+    const keptIds = previousIds.filter((id) => ids.includes(id));
+    expect(ids.slice(0, keptIds.length)).toEqual(keptIds);
+  });
+
+  it('stay mounted when another trace is selected', async () => {
+    await renderReadyMap({ overlays: OVERLAYS });
+    const previousIds = getChildIds();
+
+    const traces = [TRACE, { ...OTHER_TRACE, isHighlighted: true }];
+    screen.rerender(createMap({ overlays: { ...OVERLAYS, traces } }));
+
+    expect(getChildIds()).toEqual(previousIds);
+  });
+});
+
+it.each([
+  ['android', true],
+  ['ios', false],
+] as const)('on %s, replaces the native map on refocus: %s', async (os, isReplaced) => {
+  const platform = jest.replaceProperty(Platform, 'OS', os);
+  await renderReadyMap();
+  const previousId = getNativeMap().props.instanceId;
+
+  for (const isFocused of [false, true]) {
+    mockIsFocused = isFocused;
+    screen.rerender(createMap());
+  }
+  platform.restore();
+
+  expect(getNativeMap().props.instanceId !== previousId).toBe(isReplaced);
 });

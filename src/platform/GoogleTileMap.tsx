@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { type Details, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useLayoutSize } from '../components/map/useLayoutSize';
+import { useLayoutSize } from '../components/useLayoutSize';
 import type { MapCamera, Size } from '../graphics/map/types';
 import { createViewport, expandViewport, NO_PADDING } from '../graphics/map/viewport';
 import type { TileMapProps } from '../services/types';
@@ -11,17 +12,31 @@ import { DARK_TILE_STYLE, LIGHT_TILE_STYLE } from '../theme/tileMapStyles';
 import { useAppTheme } from '../theme/useColors';
 import { convertFromGoogleCamera, convertFromLatLng, convertToGoogleCamera } from './googleCamera';
 import { GoogleMarkers } from './GoogleMarkers';
-import { GoogleShapes } from './GoogleShapes';
+import { getShapesKey, GoogleShapes } from './GoogleShapes';
 
 const CAMERA_ANIMATION_MS = 300;
 /** Pins this far outside the view are mounted too, so that a pan reveals them. */
 const MARKER_OVERSCAN = 140;
 
+/** Returns how many times the screen has regained the focus. */
+function useRefocusCount(): number {
+  const isFocused = useIsFocused();
+  const [state, setState] = useState({ isFocused, count: 0 });
+  if (state.isFocused !== isFocused) {
+    setState({ isFocused, count: isFocused ? state.count + 1 : state.count });
+  }
+  return state.count;
+}
+
 export function GoogleTileMap(props: TileMapProps): ReactElement {
   const [size, onLayout] = useLayoutSize();
+  const refocusCount = useRefocusCount();
+  // Android detaches the map of a covered screen, and react-native-maps 1.27 then restores the
+  // children that it had before, such as the pin of a building that has since been deleted.
+  const mapKey = Platform.OS === 'android' ? refocusCount : 0;
   return (
     <View testID="google-map" onLayout={onLayout} style={StyleSheet.absoluteFill}>
-      {size && <MeasuredGoogleMap {...props} size={size} />}
+      {size && <MeasuredGoogleMap key={mapKey} {...props} size={size} />}
     </View>
   );
 }
@@ -92,12 +107,16 @@ function MeasuredGoogleMap({
       onRegionChangeComplete={reportCamera}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
     >
-      <GoogleShapes overlays={overlays} onTracePress={onTracePress} />
-      <GoogleMarkers
-        overlays={overlays}
-        viewport={markerViewport}
-        onBuildingPress={onBuildingPress}
-      />
+      {/* On Android, react-native-maps 1.27 overwrites its record of the child at an insertion's
+          index, and that child stays drawn for good. The keys turn each insertion into an append. */}
+      <Fragment key={getShapesKey(overlays)}>
+        <GoogleShapes overlays={overlays} onTracePress={onTracePress} />
+        <GoogleMarkers
+          overlays={overlays}
+          viewport={markerViewport}
+          onBuildingPress={onBuildingPress}
+        />
+      </Fragment>
     </NativeMapView>
   );
 }

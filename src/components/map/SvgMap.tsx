@@ -10,9 +10,9 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import type { MapSurfaceProps } from '../../services/types';
 import { useDatasets } from '../../store/useDatasets';
 import { useColors } from '../../theme/useColors';
+import { useLayoutSize } from '../useLayoutSize';
 import { MapScaleBar } from './MapScaleBar';
 import { SvgMapCanvas } from './SvgMapCanvas';
-import { useLayoutSize } from './useLayoutSize';
 import { useMapViewport } from './useMapViewport';
 
 /** How far the canvas extends past each edge, for a pan to reveal. It costs bitmap memory. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ListSheet } from '../../../components/ListSheet';
 import { OptionRow } from '../../../components/OptionRow';
-import { SearchField } from '../../../components/SearchField';
+import { SheetSearchField } from '../../../components/SheetSearchField';
 import { Text } from '../../../components/Text';
 import { createSearch } from '../../../i18n/search';
 import { useTranslator } from '../../../i18n/TranslatorContext';
@@ -34,7 +34,7 @@ export function CountrySheet({
       isVisible
       title={t('form.country.label')}
       onClose={onClose}
-      header={<CountrySearchField onQueryChange={setQuery} />}
+      header={<SheetSearchField label={t('form.country.search')} onQueryChange={setQuery} />}
       items={searchCountries(query)}
       getKey={(code) => code}
       renderItem={(code) => (
@@ -50,26 +50,6 @@ export function CountrySheet({
           {t('form.country.noMatch')}
         </Text>
       }
-    />
-  );
-}
-
-/** Holds the text inside the sheet's portal: a value passed in arrives late and moves the caret. */
-function CountrySearchField({
-  onQueryChange,
-}: {
-  onQueryChange: (query: string) => void;
-}): ReactElement {
-  const { t } = useTranslator();
-  const [text, setText] = useState('');
-  return (
-    <SearchField
-      label={t('form.country.search')}
-      value={text}
-      onChangeText={(newText) => {
-        setText(newText);
-        onQueryChange(newText);
-      }}
     />
   );
 }

@@ -5,14 +5,14 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { getErrorMessage } from '../../../store/errorMessage';
-import type { DatasetsState } from '../hooks/useCountryResolution';
+import type { DatasetsResult } from '../../../store/useDatasets';
 import type { SaveState } from '../hooks/useSaveBuilding';
 
 const MAX_NOTICE_HEIGHT_RATIO = 0.35;
 
 interface SubmitSectionProps {
   label: string;
-  datasetsState: DatasetsState;
+  datasetsState: DatasetsResult;
   saveState: SaveState;
   onSubmit: () => void;
 }

@@ -3,13 +3,11 @@ import { useMemo } from 'react';
 import { resolveCountry } from '../../../datasets/country';
 import type { CountryResolution } from '../../../datasets/types';
 import type { Coordinates } from '../../../geo/types';
-import type { useDatasets } from '../../../store/useDatasets';
-
-export type DatasetsState = ReturnType<typeof useDatasets>;
+import type { DatasetsResult } from '../../../store/useDatasets';
 
 /** Returns null until the datasets are ready and there is a `location`. */
 export function useCountryResolution(
-  datasetsState: DatasetsState,
+  datasetsState: DatasetsResult,
   location: Coordinates | null,
 ): CountryResolution | null {
   const datasets = datasetsState.status === 'ready' ? datasetsState.datasets : null;

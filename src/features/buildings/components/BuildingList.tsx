@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { SearchField } from '../../../components/SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '../../../components/SearchField';
 import { createSearch } from '../../../i18n/search';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { BuildingSummary } from '../../../store/buildings';
@@ -13,7 +13,6 @@ import { sortBuildings, type SortOrder } from '../buildingOrder';
 import { SortChips } from './SortChips';
 import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 
-const MIN_SEARCHABLE_COUNT = 8;
 /** FlashList would otherwise hold the first visible row in position when the order changes. */
 const SCROLL_ANCHORING = { disabled: true };
 

@@ -6,8 +6,9 @@ import { ListSheet } from '../../../components/ListSheet';
 import { describeBuildingMarker } from '../../../components/map/BuildingMarker';
 import { OptionRow } from '../../../components/OptionRow';
 import { ReferralMark } from '../../../components/ReferralMark';
-import { SearchField } from '../../../components/SearchField';
+import { MIN_SEARCHABLE_COUNT } from '../../../components/SearchField';
 import { SelectionMark } from '../../../components/SelectionMark';
+import { SheetSearchField } from '../../../components/SheetSearchField';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { buildBuildingPin } from '../../../graphics/map/overlays';
@@ -25,8 +26,6 @@ interface OriginPickerSheetProps {
   onSelect: (buildingId: string | undefined) => void;
   onClose: () => void;
 }
-
-const MIN_SEARCHABLE_COUNT = 8;
 
 export function OriginPickerSheet({
   selectedBuildingId,
@@ -49,7 +48,7 @@ export function OriginPickerSheet({
       header={
         <>
           {summaries.length >= MIN_SEARCHABLE_COUNT && (
-            <SearchField label={t('map.picker.search')} value={query} onChangeText={setQuery} />
+            <SheetSearchField label={t('map.picker.search')} onQueryChange={setQuery} />
           )}
           <OptionRow
             label={t('map.currentLocation')}

@@ -9,7 +9,7 @@ import { MapButton } from '../../../components/map/MapButton';
 import { MapButtonColumn } from '../../../components/map/MapButtonColumn';
 import { MapTopCard } from '../../../components/map/MapTopCard';
 import { MapView } from '../../../components/map/MapView';
-import { useLayoutSize } from '../../../components/map/useLayoutSize';
+import { useLayoutSize } from '../../../components/useLayoutSize';
 import type { Translator } from '../../../i18n/translator';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { NEARBY_FAULT_RADIUS_KM } from '../../../risk/site';

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '../../graphics/map/types';
+import type { Size } from '../graphics/map/types';
 
 /** Returns a view's size, which is null until it has an area, and the `onLayout` that measures it. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
