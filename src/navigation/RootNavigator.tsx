@@ -51,7 +51,12 @@ export function RootNavigator(): ReactElement | null {
           {isOnboarded ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="Locate" component={LocateScreen} />
+              <Stack.Screen
+                name="Locate"
+                component={LocateScreen}
+                // iOS 26 swipes back from anywhere on a screen, which competes with panning the map.
+                options={{ fullScreenGestureEnabled: false }}
+              />
               <Stack.Screen name="BuildingDetails" component={BuildingDetailsScreen} />
               <Stack.Screen name="Report" component={ReportScreen} />
               <Stack.Screen name="History" component={HistoryScreen} />
