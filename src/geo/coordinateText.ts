@@ -22,13 +22,15 @@ interface Angle {
   seconds: number;
 }
 
+type Replacement = [pattern: RegExp, replacement: string];
+
 /** Bounds the search for a split, which is quadratic in the length. */
 const MAX_TEXT_LENGTH = 100;
 const MINUTES_PER_DEGREE = 60;
 const SECONDS_PER_MINUTE = 60;
 
 /** Symbols that keyboards, smart punctuation and web pages substitute for the plain ones. */
-const SYMBOL_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+const SYMBOL_REPLACEMENTS: Replacement[] = [
   [/[．٫]/g, '.'],
   [/[，،、]/g, ', '],
   [/[；؛]/g, ';'],
@@ -37,7 +39,16 @@ const SYMBOL_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[′’‘´]/g, "'"],
   [/[″”“]|''/g, '"'],
   [/\s+/g, ' '],
-  [/^\( ?(.*?) ?\)$/, '$1'],
+  [/^[(（] ?(.*?) ?[)）]$/, '$1'],
+];
+
+const LAT_LABEL = 'LAT(?:ITUDE)? ?[:=]? ?';
+const LON_LABEL = '(?:LONGITUDE|LONG|LON|LNG) ?[:=]? ?';
+
+/** Rewrites a labelled pair, such as "LNG: 28.7, LAT: 40.9", with the latitude first. */
+const LABEL_REPLACEMENTS: Replacement[] = [
+  [new RegExp(`^${LAT_LABEL}(.+?) ?[,;]? ?${LON_LABEL}(.+)$`), '$1;$2'],
+  [new RegExp(`^${LON_LABEL}(.+?) ?[,;]? ?${LAT_LABEL}(.+)$`), '$2;$1'],
 ];
 
 const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
@@ -48,10 +59,10 @@ const ANGLE_PATTERN = new RegExp(
 );
 
 function normalizeCoordinateText(text: string): string {
-  return SYMBOL_REPLACEMENTS.reduce(
+  return [...SYMBOL_REPLACEMENTS, ...LABEL_REPLACEMENTS].reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    normalizeNumberText(text),
-  ).toUpperCase();
+    normalizeNumberText(text).toUpperCase(),
+  );
 }
 
 function parseDecimal(text = '0'): number {
@@ -126,7 +137,7 @@ function toCoordinates(angles: [Angle, Angle]): CoordinateParseResult {
 
 /**
  * Parses a latitude and a longitude in decimal degrees or in degrees, minutes and seconds. The
- * latitude comes first unless hemisphere letters say otherwise.
+ * latitude comes first unless labels or hemisphere letters give the order.
  */
 export function parseCoordinates(text: string): CoordinateParseResult {
   const normalizedText = normalizeCoordinateText(text);
