@@ -1,10 +1,5 @@
-import {
-  fillAvcilarForm,
-  longPressAt,
-  openLocate,
-  openNewForm,
-  pressButton,
-} from './support/analysisSteps';
+import { fillAvcilarForm, longPressAt, openLocate, openNewForm } from './support/analysisSteps';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/test';
 
 test('the Avcılar building scores 59 on the real data and survives a reload', async ({

@@ -25,12 +25,13 @@ test('sorting by risk moves the urgent building to the top', async ({ page, t, o
 
   await page.getByRole('radio', { name: t('buildings.sort.RISK') }).click();
 
-  const getTop = async (id: 'antakya' | 'berlin' | 'basaksehir') =>
+  const getRowTop = async (id: 'antakya' | 'berlin' | 'basaksehir') =>
     (await getBuildingRow(page, id).boundingBox())!.y;
   await expect
     .poll(
       async () =>
-        (await getTop('antakya')) < Math.min(await getTop('berlin'), await getTop('basaksehir')),
+        (await getRowTop('antakya')) <
+        Math.min(await getRowTop('berlin'), await getRowTop('basaksehir')),
     )
     .toBe(true);
 });

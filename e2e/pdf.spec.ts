@@ -61,7 +61,7 @@ function findBrokenWords(page: Page): Promise<string[]> {
 }
 
 /** Prints `html`, asserts that its layout holds, and returns the text of each printed page. */
-async function printAndVerify(page: Page, html: string, fileName: string): Promise<string[]> {
+async function printAndVerifyPdf(page: Page, html: string, fileName: string): Promise<string[]> {
   const requestedUrls: string[] = [];
   page.on('request', (request) => requestedUrls.push(request.url()));
   const filePath = path.join(OUTPUT_DIRECTORY, fileName);
@@ -95,7 +95,7 @@ for (const language of LANGUAGES) {
       const model = buildReportModel(cases[caseName], translator);
       const html = renderReportHtml(cases[caseName], datasets, translator);
 
-      const pageTexts = await printAndVerify(page, html, `${language}-${caseName}.pdf`);
+      const pageTexts = await printAndVerifyPdf(page, html, `${language}-${caseName}.pdf`);
 
       expect(pageTexts[0]).toContain(model.score.valueText);
       expect(pageTexts.at(-1)).toContain('CCBYSA4.0');
@@ -126,7 +126,7 @@ for (const language of LANGUAGES) {
     };
     for (const [name, assessments] of Object.entries(comparisons)) {
       const html = renderComparisonHtml(assessments, translator);
-      const pageTexts = await printAndVerify(page, html, `${language}-comparison-${name}.pdf`);
+      const pageTexts = await printAndVerifyPdf(page, html, `${language}-comparison-${name}.pdf`);
       expect(pageTexts[0]).toContain(normalizeText(typical.input.name));
     }
   });

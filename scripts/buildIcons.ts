@@ -9,9 +9,10 @@ import { renderShapes } from '../src/reporting/pdf/layout/drawingSvg';
 import { type Html, html } from '../src/reporting/pdf/layout/html';
 import * as reportIcons from '../src/reporting/reportIcons';
 import { LOGO_COLORS } from '../src/theme/illustrationColors';
+import { PROJECT_DIRECTORY } from './data/paths';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets', 'images');
-const OUTLINE_FILE = path.join(__dirname, '..', 'src', 'reporting', 'pdf', 'iconOutlines.json');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/images');
+const OUTLINE_FILE = path.join(PROJECT_DIRECTORY, 'src/reporting/pdf/iconOutlines.json');
 const ICON_SIZE_PX = 1024;
 
 /** Android may crop an adaptive icon to the circle that spans its central 61%. */

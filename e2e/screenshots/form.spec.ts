@@ -1,5 +1,6 @@
 import { DEMO_BUILDINGS } from '../../dev/demoBuildings';
-import { fillAvcilarForm, openNewForm, pressButton } from '../support/analysisSteps';
+import { fillAvcilarForm, openNewForm } from '../support/analysisSteps';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/test';
 
 const HELP_TOPIC_KEYS = {

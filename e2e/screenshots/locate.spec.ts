@@ -1,5 +1,6 @@
 import type { PreviewState } from '../../dev/preview/previewState';
-import { longPressAt, openLocate, pressButton } from '../support/analysisSteps';
+import { longPressAt, openLocate } from '../support/analysisSteps';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/test';
 
 const AVCILAR = { lat: 40.979, lon: 28.722 };

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { DEMO_BUILDINGS } from '../../dev/demoBuildings';
 import type { PreviewState } from '../../dev/preview/previewState';
 import type { MessageKey } from '../../src/i18n/messages';
+import { pressButtonContaining } from '../support/buttons';
 import { expect, test as base } from '../support/test';
 
 const test = base.extend<{ openMap: (state: PreviewState) => Promise<void> }>({
@@ -12,10 +11,6 @@ const test = base.extend<{ openMap: (state: PreviewState) => Promise<void> }>({
       await page.getByRole('tab', { name: t('common.tab.Map') }).click();
     }),
 });
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
-}
 
 const STATES: Record<string, [state: PreviewState, expectedText: MessageKey]> = {
   location: [{}, 'map.fault.nearest'],
@@ -58,18 +53,18 @@ test('map: no fix', async ({ page, t, openMap, capture }) => {
 
 test('map: a building and its sheets', async ({ page, t, openMap, capture }) => {
   await openMap({ buildings: 'all' });
-  await pressButton(page, t('map.currentLocation'));
+  await pressButtonContaining(page, t('map.currentLocation'));
   await capture('map-picker');
 
   await page.getByRole('radio', { name: DEMO_BUILDINGS.avcilar.name }).click();
   await expect(page.getByText(t('map.fault.nearest'), { exact: true })).toBeVisible();
   await capture('map-building');
 
-  await pressButton(page, t('map.legend.title'));
+  await pressButtonContaining(page, t('map.legend.title'));
   await capture('map-legend');
-  await pressButton(page, t('common.close'));
+  await pressButtonContaining(page, t('common.close'));
 
-  await pressButton(page, t('map.list.title'));
+  await pressButtonContaining(page, t('map.list.title'));
   await capture('map-fault-list');
   await page
     .getByRole('dialog')

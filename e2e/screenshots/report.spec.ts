@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { DEMO_BUILDING_IDS, DEMO_BUILDINGS, type DemoBuildingId } from '../../dev/demoBuildings';
+import { pressButtonContaining } from '../support/buttons';
 import { expect, test } from '../support/test';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).filter({ visible: true }).first().click();
-}
 
 function openReport(page: Page, id: DemoBuildingId): Promise<void> {
   return page.getByText(DEMO_BUILDINGS[id].name, { exact: true }).click();
@@ -26,7 +23,7 @@ test('report with every section expanded', async ({ page, t, openApp, capture })
   await capture('report-top');
 
   const collapsedSections = page.locator('[aria-expanded="false"]');
-  await pressButton(page, t('report.contacts'));
+  await pressButtonContaining(page, t('report.contacts'));
   while ((await collapsedSections.count()) > 0) await collapsedSections.first().click();
   await capture('report-expanded', { isFullLength: true });
 });
@@ -34,7 +31,7 @@ test('report with every section expanded', async ({ page, t, openApp, capture })
 test('delete from the report', async ({ page, t, openApp, capture }) => {
   await openApp({ buildings: ['antakya'] });
   await openReport(page, 'antakya');
-  await pressButton(page, t('common.delete'));
+  await pressButtonContaining(page, t('common.delete'));
   await expect(page.getByText(t('buildings.delete.title'))).toBeVisible();
   await capture('report-delete');
 });
@@ -46,12 +43,12 @@ test('re-run', async ({ page, t, openApp, updateDevice, capture }) => {
   await page.getByRole('button', { name: t('history.rerun.action') }).scrollIntoViewIfNeeded();
   await capture('report-rerun');
 
-  await pressButton(page, t('history.rerun.action'));
+  await pressButtonContaining(page, t('history.rerun.action'));
   await expect(page.getByText(t('history.rerun.failed'))).toBeVisible();
   await capture('report-rerun-failed');
 
   await updateDevice({ storageWrite: 'working' });
-  await pressButton(page, t('common.retry'));
+  await pressButtonContaining(page, t('common.retry'));
   await expect(page.getByText(t('history.rerun.done'))).toBeVisible();
   await capture('report-rerun-done');
 });
@@ -59,11 +56,11 @@ test('re-run', async ({ page, t, openApp, updateDevice, capture }) => {
 test('history and an earlier assessment', async ({ page, t, openApp, capture }) => {
   await openApp({ buildings: ['avcilar'] });
   await openReport(page, 'avcilar');
-  await pressButton(page, t('history.title'));
+  await pressButtonContaining(page, t('history.title'));
   await expect(page.getByText(t('history.change.first'))).toBeVisible();
   await capture('history');
 
-  await pressButton(page, t('history.change.first'));
+  await pressButtonContaining(page, t('history.change.first'));
   await expect(page.getByRole('button', { name: t('history.earlier.open') })).toBeVisible();
   await capture('report-earlier');
 });
@@ -72,7 +69,7 @@ test('history while loading', async ({ page, t, openApp, updateDevice, capture }
   await openApp({ buildings: ['avcilar'] });
   await openReport(page, 'avcilar');
   await updateDevice({ storageRead: 'pending' });
-  await pressButton(page, t('history.title'));
+  await pressButtonContaining(page, t('history.title'));
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await capture('history-loading');
 });
@@ -81,7 +78,7 @@ test('history after a failed read', async ({ page, t, openApp, updateDevice, cap
   await openApp({ buildings: ['avcilar'] });
   await openReport(page, 'avcilar');
   await updateDevice({ storageRead: 'failing' });
-  await pressButton(page, t('history.title'));
+  await pressButtonContaining(page, t('history.title'));
   await expect(page.getByText(t('report.loadFailed'))).toBeVisible();
   await capture('history-failed');
 });
@@ -89,10 +86,10 @@ test('history after a failed read', async ({ page, t, openApp, updateDevice, cap
 test('an assessment that is no longer stored', async ({ page, t, openApp, capture }) => {
   await openApp({ buildings: ['avcilar'] });
   await openReport(page, 'avcilar');
-  await pressButton(page, t('history.title'));
+  await pressButtonContaining(page, t('history.title'));
   await expect(page.getByText(t('history.change.first'))).toBeVisible();
   await page.evaluate(() => localStorage.clear());
-  await pressButton(page, t('history.change.first'));
+  await pressButtonContaining(page, t('history.change.first'));
   await expect(page.getByText(t('report.missing.title'))).toBeVisible();
   await capture('report-missing');
 });

@@ -2,12 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import type { Translator } from '../../src/i18n/translator';
+import type { Translate } from '../../src/i18n/translate';
 import { createBackupText, createRecord, createRecords } from '../../test/records';
-import { pressButton } from '../support/analysisSteps';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/test';
-
-type Translate = Translator['t'];
 
 async function openSettings(page: Page, t: Translate): Promise<void> {
   await page.getByRole('tab', { name: t('common.tab.Settings') }).click();

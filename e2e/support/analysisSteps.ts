@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import type { Translate } from '../../src/i18n/translate';
 import type { Translator } from '../../src/i18n/translator';
-
-type Translate = Translator['t'];
+import { pressButton } from './buttons';
 
 const LONG_PRESS_DURATION_MS = 900;
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function longPressAt(page: Page, x: number, y: number): Promise<void> {
   await page.mouse.click(x, y, { delay: LONG_PRESS_DURATION_MS });

@@ -1,8 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { DEMO_BUILDINGS } from '../../dev/demoBuildings';
-
-type DemoBuildingId = keyof typeof DEMO_BUILDINGS;
+import { DEMO_BUILDINGS, type DemoBuildingId } from '../../dev/demoBuildings';
 
 /** The name is matched as visible text, which the row's delete button does not have. */
 export function getBuildingRow(

@@ -24,7 +24,7 @@ function parseRow(overrides: object): SurveyRow {
   return parseSurveyRows(JSON.stringify([{ ...AVCILAR_ROW, ...overrides }]), 2027)[0]!;
 }
 
-function runAssess(rows: object[]) {
+function runAssessCommand(rows: object[]) {
   const directory = mkdtempSync(path.join(tmpdir(), 'basalt-assess-'));
   const filePath = path.join(directory, 'rows.json');
   writeFileSync(filePath, JSON.stringify(rows));
@@ -88,7 +88,7 @@ describe('assessRow', () => {
 
 describe('the assess command', () => {
   it('fails with the cause and no output when a row is invalid', () => {
-    expect(runAssess([AVCILAR_ROW, { ...AVCILAR_ROW, floors: 0 }])).toMatchObject({
+    expect(runAssessCommand([AVCILAR_ROW, { ...AVCILAR_ROW, floors: 0 }])).toMatchObject({
       status: 1,
       stdout: '',
       stderr: expect.stringContaining('[1].floors'),
@@ -98,7 +98,7 @@ describe('the assess command', () => {
 
 describeWithRealData('assessments on the real datasets', () => {
   it('prints a score of 59 for a 1994 frame with a soft storey in Avcılar', () => {
-    const [result] = JSON.parse(runAssess([{ ...AVCILAR_ROW, currentYear: 2027 }]).stdout);
+    const [result] = JSON.parse(runAssessCommand([{ ...AVCILAR_ROW, currentYear: 2027 }]).stdout);
     expect(result).toMatchObject({
       countryCode: 'TR',
       zonePga: 0.537,

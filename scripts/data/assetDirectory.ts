@@ -28,7 +28,7 @@ export function readManifest(directory: string): Manifest | null {
   return JSON.parse(readFileSync(manifestPath, 'utf8')) as Manifest;
 }
 
-/** The manifest is absent during the write, so an interrupted build is never taken for current. */
+/** The manifest is absent during the write, so an interrupted build is never read as current. */
 export function writeAssets(directory: string, encoded: EncodedDatasets, manifest: Manifest): void {
   const manifestPath = path.join(directory, MANIFEST_FILE_NAME);
   const assets = DATASET_NAMES.map((name) => ({ name, bytes: compressDataset(encoded[name]) }));

@@ -12,7 +12,7 @@ function isCausedByUnavailableSources(error: unknown): boolean {
   );
 }
 
-/** Builds the dev entry's assets: the real data, or the sample when a source cannot be had. */
+/** Builds the dev entry's assets: the real data, or the sample when a source is unavailable. */
 export async function buildDevData(
   options: BuildOptions = { ...DEFAULT_BUILD_OPTIONS, outputDirectory: DEV_ASSET_DIRECTORY },
 ): Promise<{ isSample: boolean }> {

@@ -47,7 +47,7 @@ export function openEarthquakes(bytes: Uint8Array): EarthquakeDataset {
   const years = readSection(Uint16Array);
   const magnitudes = readSection(Uint16Array);
 
-  function findNearby(location: Coordinates): NearbyEarthquake[] {
+  function findNearbyEarthquakes(location: Coordinates): NearbyEarthquake[] {
     const [, minLat, maxLon, maxLat] = getBoundingBox(location, EARTHQUAKE_RADIUS_KM);
     const endIndex = findLowerBound(lats, maxLat * UNITS_PER_DEGREE + 1);
     const nearby: NearbyEarthquake[] = [];
@@ -64,7 +64,7 @@ export function openEarthquakes(bytes: Uint8Array): EarthquakeDataset {
 
   return {
     getHistory(location) {
-      const nearby = findNearby(location).sort(
+      const nearby = findNearbyEarthquakes(location).sort(
         (a, b) => b.magnitude - a.magnitude || a.distanceKm - b.distanceKm,
       );
       return {

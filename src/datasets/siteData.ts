@@ -1,10 +1,12 @@
 import type { Coordinates } from '../geo/types';
-import { FAULT_SEARCH_RADIUS_KM, type SiteData, SUBDUCTION_RADIUS_KM } from '../risk/site';
+import {
+  FAULT_SEARCH_RADIUS_KM,
+  HAZARD_COUNTRY_CODE,
+  type SiteData,
+  SUBDUCTION_RADIUS_KM,
+} from '../risk/site';
 import { getCodeMilestones } from './codeTimelines';
 import type { Datasets } from './types';
-
-/** The hazard grid reaches into neighbouring countries, where Türkiye's map has no authority. */
-const HAZARD_COUNTRY_CODE = 'TR';
 
 export function getSiteData(
   { version, faults, hazard, earthquakes }: Datasets,

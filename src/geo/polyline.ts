@@ -1,4 +1,5 @@
 import { getDistanceKm } from './distance';
+import { unwrapLongitude } from './mercator';
 import { createTangentPlane, type PlanePoint } from './tangentPlane';
 import type { Coordinates, Position } from './types';
 
@@ -60,7 +61,7 @@ export function isInsideRing({ lat, lon }: Coordinates, ring: Position[]): boole
 export function unwrapLongitudes(vertices: Position[]): Position[] {
   let previousLon = vertices[0]?.[0] ?? 0;
   return vertices.map(([lon, lat]) => {
-    previousLon = lon + 360 * Math.round((previousLon - lon) / 360);
+    previousLon = unwrapLongitude(lon, previousLon);
     return [previousLon, lat];
   });
 }

@@ -85,7 +85,7 @@ const drawReinforcedBlocks: CloseUpPainter = (box, { materials }) => {
   ];
 };
 
-const drawWoodenJoint: CloseUpPainter = (box, { materials }) => [
+const drawTimberJoint: CloseUpPainter = (box, { materials }) => [
   fillPaths(materials.TIMBER.wall, [traceBox(box)]),
   strokePaths(materials.TIMBER.frame, box.width * 0.12, [
     traceLine(getPoint(box, 0.3, 0.78), getPoint(box, 0.78, 0.3)),
@@ -119,7 +119,7 @@ const CLOSE_UP_PAINTERS: Record<StructureType, CloseUpPainter> = {
   STEEL: drawSteelSection,
   MASONRY_UNREINFORCED: drawBricks,
   MASONRY_REINFORCED: drawReinforcedBlocks,
-  TIMBER: drawWoodenJoint,
+  TIMBER: drawTimberJoint,
   PREFAB: drawHoistedPanel,
 };
 

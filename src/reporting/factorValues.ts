@@ -1,6 +1,6 @@
 import type { Translator } from '../i18n/translator';
 import type { BuildingInput } from '../risk/building';
-import { FAULT_SEARCH_RADIUS_KM } from '../risk/site';
+import { FAULT_SEARCH_RADIUS_KM, HAZARD_COUNTRY_CODE } from '../risk/site';
 
 export function formatSoilClass(
   { soilClass, isSoilAssumed }: BuildingInput,
@@ -18,5 +18,7 @@ export function describeMissingFault({ t, formatRadius }: Translator): string {
 }
 
 export function describeZoneExclusion({ countryCode }: BuildingInput, { t }: Translator): string {
-  return t(countryCode === 'TR' ? 'report.zone.outsideGrid' : 'report.zone.outsideTurkiye');
+  return t(
+    countryCode === HAZARD_COUNTRY_CODE ? 'report.zone.outsideGrid' : 'report.zone.outsideTurkiye',
+  );
 }

@@ -66,12 +66,12 @@ export function getReasonActions(
   };
 }
 
-export function getTickedIrregularityActions(input: BuildingInput): RecommendationKey[] {
+export function getSelectedIrregularityActions(input: BuildingInput): RecommendationKey[] {
   const actions = getIrregularityActions(input);
   return input.irregularities.flatMap((irregularity) => actions[irregularity]);
 }
 
-/** Nobody is sent to pay for ground work on the strength of an assumed class. */
+/** With `isSoilAssumed`, no paid ground work is recommended, because the class is unconfirmed. */
 function getSoilActions({ soilClass, isSoilAssumed }: BuildingInput): RecommendationKey[] {
   if (isSoilAssumed) return ['FIND_SOIL_REPORT'];
   if (soilClass === 'ZE') return ['FIND_SOIL_REPORT', 'INVESTIGATE_GROUND', 'IMPROVE_FOUNDATIONS'];
@@ -86,7 +86,7 @@ export function getFactorActions(input: BuildingInput): Record<FactorKey, Recomm
     CODE: ['STRUCTURAL_ASSESSMENT', retrofit],
     SOIL: getSoilActions(input),
     STRUCTURE: ['STRUCTURAL_ASSESSMENT', retrofit],
-    REGULARITY: ['STRUCTURAL_ASSESSMENT', ...getTickedIrregularityActions(input)],
+    REGULARITY: ['STRUCTURAL_ASSESSMENT', ...getSelectedIrregularityActions(input)],
     ZONE: ['CHECK_HAZARD_MAP', 'RENEW_DASK'],
     FLOORS: ['COMPARE_PERMIT', 'PLAN_FOR_OUTAGES'],
   };

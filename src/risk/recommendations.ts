@@ -5,7 +5,7 @@ import {
   BASELINE_ACTIONS,
   getFactorActions,
   getReasonActions,
-  getTickedIrregularityActions,
+  getSelectedIrregularityActions,
 } from './recommendationRules';
 import { getSubScoreSteps } from './score';
 import { RECOMMENDATION_SUB_SCORE } from './scoringTables';
@@ -39,7 +39,10 @@ function listFactorActions(input: BuildingInput, factors: FactorResult[]): Recom
     .map(({ action }) => action);
 }
 
-function omitListed(keys: RecommendationKey[], listed: RecommendationKey[]): RecommendationKey[] {
+function omitListedKeys(
+  keys: RecommendationKey[],
+  listed: RecommendationKey[],
+): RecommendationKey[] {
   return [...new Set(keys)].filter((key) => !listed.includes(key));
 }
 
@@ -50,9 +53,9 @@ export function getRecommendations(
   referral: Referral | null,
 ): Record<RecommendationGroup, RecommendationKey[]> {
   const referralKeys = [...new Set(listReferralActions(input, referral))];
-  const factorKeys = omitListed(listFactorActions(input, factors), referralKeys);
-  const generalKeys = omitListed(
-    [...sortByPriority(getTickedIrregularityActions(input)), ...BASELINE_ACTIONS],
+  const factorKeys = omitListedKeys(listFactorActions(input, factors), referralKeys);
+  const generalKeys = omitListedKeys(
+    [...sortByPriority(getSelectedIrregularityActions(input)), ...BASELINE_ACTIONS],
     [...referralKeys, ...factorKeys],
   );
   return { REFERRAL: referralKeys, FACTOR: factorKeys, GENERAL: generalKeys };

@@ -3,7 +3,7 @@ import type { Referral } from './assessment';
 import type { BuildingInput } from './building';
 import { getReferral } from './referral';
 
-function getReferralFor(
+function assessReferral(
   input: Partial<BuildingInput>,
   overrides: Partial<Parameters<typeof getReferral>[0]> = {},
 ): Referral | null {
@@ -29,25 +29,25 @@ describe('getReferral', () => {
     ['UNSTABLE_GROUND', 'ADVISED'],
     ['ADVERSE_REPORT', 'ADVISED'],
   ] as const)('rates the warning sign %s as %s', (warningSign, level) => {
-    expect(getReferralFor({ warningSigns: [warningSign] })).toEqual({
+    expect(assessReferral({ warningSigns: [warningSign] })).toEqual({
       level,
       reasons: [warningSign],
     });
   });
 
   it.each(['SOFT_STOREY', 'SHORT_COLUMNS', 'TORSION'] as const)('advises for %s', (reason) => {
-    expect(getReferralFor({ irregularities: [reason] })).toEqual({
+    expect(assessReferral({ irregularities: [reason] })).toEqual({
       level: 'ADVISED',
       reasons: [reason],
     });
   });
 
   it('does not refer for overhangs or an irregular plan', () => {
-    expect(getReferralFor({ irregularities: ['HEAVY_OVERHANGS', 'PLAN_IRREGULARITY'] })).toBeNull();
+    expect(assessReferral({ irregularities: ['HEAVY_OVERHANGS', 'PLAN_IRREGULARITY'] })).toBeNull();
   });
 
   it('advises for unreinforced masonry under a modern code', () => {
-    expect(getReferralFor({ structureType: 'MASONRY_UNREINFORCED' })).toEqual({
+    expect(assessReferral({ structureType: 'MASONRY_UNREINFORCED' })).toEqual({
       level: 'ADVISED',
       reasons: ['MASONRY_UNREINFORCED'],
     });
@@ -55,7 +55,7 @@ describe('getReferral', () => {
 
   describe.each(['NONE', 'EARLY'] as const)('at code level %s', (codeLevel) => {
     it.each(['RC_FRAME', 'RC_SHEAR_WALL', 'PREFAB'] as const)('advises for %s', (structureType) => {
-      expect(getReferralFor({ structureType }, { codeLevel })).toEqual({
+      expect(assessReferral({ structureType }, { codeLevel })).toEqual({
         level: 'ADVISED',
         reasons: ['OLDER_CONCRETE'],
       });
@@ -64,36 +64,36 @@ describe('getReferral', () => {
     it.each(['STEEL', 'TIMBER', 'MASONRY_REINFORCED'] as const)(
       'does not refer %s',
       (structureType) => {
-        expect(getReferralFor({ structureType }, { codeLevel })).toBeNull();
+        expect(assessReferral({ structureType }, { codeLevel })).toBeNull();
       },
     );
   });
 
   it('does not call concrete older in a country without a timeline', () => {
-    expect(getReferralFor({}, { codeLevel: null })).toBeNull();
+    expect(assessReferral({}, { codeLevel: null })).toBeNull();
   });
 
   it('advises on a fault', () => {
-    expect(getReferralFor({}, { siteNotices: ['ON_FAULT'] })).toEqual({
+    expect(assessReferral({}, { siteNotices: ['ON_FAULT'] })).toEqual({
       level: 'ADVISED',
       reasons: ['ON_FAULT'],
     });
   });
 
   it('does not refer for the other site notices', () => {
-    expect(getReferralFor({}, { siteNotices: ['NO_MAPPED_FAULT', 'SUBDUCTION_ZONE'] })).toBeNull();
+    expect(assessReferral({}, { siteNotices: ['NO_MAPPED_FAULT', 'SUBDUCTION_ZONE'] })).toBeNull();
   });
 
   it('advises from a score of 50', () => {
-    expect(getReferralFor({}, { score: 49 })).toBeNull();
-    expect(getReferralFor({}, { score: 50 })).toEqual({
+    expect(assessReferral({}, { score: 49 })).toBeNull();
+    expect(assessReferral({}, { score: 50 })).toEqual({
       level: 'ADVISED',
       reasons: ['HIGH_SCORE'],
     });
   });
 
   it('lists an urgent reason before the others', () => {
-    expect(getReferralFor({ warningSigns: ['POUNDING', 'TILT'] }, { score: 80 })).toEqual({
+    expect(assessReferral({ warningSigns: ['POUNDING', 'TILT'] }, { score: 80 })).toEqual({
       level: 'URGENT',
       reasons: ['TILT', 'POUNDING', 'HIGH_SCORE'],
     });

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../geo/types';
 
-/** An oblique type is named by its dominant component, then its secondary one. */
+/** An oblique type is named by its dominant component. */
 export const SLIP_TYPES = [
   'DEXTRAL',
   'SINISTRAL',
@@ -42,6 +42,9 @@ export const FAULT_SEARCH_RADIUS_KM = 222.39;
 export const NEARBY_FAULT_RADIUS_KM = 100;
 export const SUBDUCTION_RADIUS_KM = 300;
 export const EARTHQUAKE_RADIUS_KM = 150;
+
+/** The hazard grid reaches into neighbouring countries, where Türkiye's map does not apply. */
+export const HAZARD_COUNTRY_CODE = 'TR';
 
 /** A fault trace as measured from one location. */
 export interface NearbyFault {

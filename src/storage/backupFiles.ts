@@ -1,3 +1,4 @@
+import { formatLocalDate } from '../i18n/localDate';
 import type { FileService, PickedDocument } from '../services/types';
 import { serializeBackup } from './backupFormat';
 import { assertAtMost, MAX_BACKUP_BYTES } from './limits';
@@ -14,11 +15,6 @@ export async function removeBackupCopies(files: FileService): Promise<void> {
   for (const name of [BACKUP_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
     await files.remove(files.joinPath(files.cacheDirectory, `${name}/`));
   }
-}
-
-function formatLocalDate(date: Date): string {
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
 /**

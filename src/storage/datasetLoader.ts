@@ -28,7 +28,7 @@ export function createDatasetLoader({
     await Promise.allSettled(oldVersions.map((version) => files.remove(getUri(version))));
   }
 
-  async function readOrUnpack(name: DatasetName): Promise<Uint8Array> {
+  async function readOrUnpackDataset(name: DatasetName): Promise<Uint8Array> {
     const fileUri = getUri(datasetAssets.version, `${name}.bin`);
     // The file is a copy of the asset, so a missing or unreadable one is simply replaced.
     const storedBytes = await files.readBytes(fileUri).catch(() => null);
@@ -45,7 +45,7 @@ export function createDatasetLoader({
     // Removal comes first because the new version may need the space.
     await removeOldVersions();
     const encoded: Partial<EncodedDatasets> = {};
-    for (const name of DATASET_NAMES) encoded[name] = await readOrUnpack(name);
+    for (const name of DATASET_NAMES) encoded[name] = await readOrUnpackDataset(name);
     return openDatasets(datasetAssets.version, encoded as EncodedDatasets);
   }
 

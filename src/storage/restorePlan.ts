@@ -24,7 +24,7 @@ interface RestorePlan {
   result: LoadedBuildings;
 }
 
-/** Works out the writes that merge `incomingRecords`, whose ids are distinct, into `table`. */
+/** Computes the writes that merge `incomingRecords`, whose ids are distinct, into `table`. */
 export async function planRestore(
   table: RecordTable,
   incomingRecords: readonly VerifiedRecord[],

@@ -8,7 +8,7 @@ import type { SectionReader } from './sections';
 /** Distances within 1 mm are a tie: they differ only by floating-point rounding. */
 const TIE_TOLERANCE_KM = 1e-6;
 
-/** A nearest-neighbour query tries small windows first, which spares it most of a dense region. */
+/** A nearest-neighbour query tries small windows first, to measure fewer polylines in dense regions. */
 const SEARCH_RADIUS_FRACTIONS = [1 / 16, 1 / 4, 1];
 
 export interface PolylineMatch extends PolylineDistance {

@@ -1,8 +1,8 @@
+import { MIN_TARGET_SIZE } from '../../theme/layout';
 import type { ProjectedTrace } from './shapes';
 import type { Point } from './types';
 
-/** Half of a 44-point touch target. */
-const TOUCH_RADIUS = 22;
+const TOUCH_RADIUS = MIN_TARGET_SIZE / 2;
 
 function getSegmentDistance(point: Point, start: Point, end: Point): number {
   const deltaX = end.x - start.x;

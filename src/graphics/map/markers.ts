@@ -22,7 +22,7 @@ const MIN_PIN_SPACING = 64;
 const PIN_CLEARANCE = 72;
 const LABEL_CLEARANCE = 36;
 
-function isWithin(first: Point, second: Point, distance: number): boolean {
+function isWithinDistance(first: Point, second: Point, distance: number): boolean {
   return Math.abs(first.x - second.x) < distance && Math.abs(first.y - second.y) < distance;
 }
 
@@ -35,7 +35,9 @@ export function layoutPins(viewport: Viewport, pins: BuildingPin[]): PinMarker[]
   for (const pin of pins) {
     const point = projectVisiblePoint(viewport, pin.coordinates);
     if (!point) continue;
-    const coveringMarker = markers.find((marker) => isWithin(marker.point, point, MIN_PIN_SPACING));
+    const coveringMarker = markers.find((marker) =>
+      isWithinDistance(marker.point, point, MIN_PIN_SPACING),
+    );
     if (coveringMarker) coveringMarker.coveredCount += 1;
     else markers.push({ pin, point, coveredCount: 0 });
   }
@@ -54,7 +56,7 @@ export function layoutRingLabels(
     for (const bearingDegrees of radius < PIN_CLEARANCE ? [180] : [0, 180]) {
       const coordinates = getDestination(center, bearingDegrees, radiusKm);
       const point = projectVisiblePoint(viewport, coordinates);
-      if (point && !(faultPoint && isWithin(point, faultPoint, LABEL_CLEARANCE))) {
+      if (point && !(faultPoint && isWithinDistance(point, faultPoint, LABEL_CLEARANCE))) {
         return [{ text: label, coordinates, point }];
       }
     }

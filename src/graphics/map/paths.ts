@@ -69,7 +69,7 @@ function formatPoint({ x, y }: Point): string {
 }
 
 /** Returns SVG path data with one subpath a line. */
-export function formatPath(lines: Point[][]): string {
+export function formatLinePath(lines: Point[][]): string {
   return lines.map((line) => `M${line.map(formatPoint).join('L')}`).join('');
 }
 

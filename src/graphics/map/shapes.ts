@@ -3,7 +3,7 @@ import { getDestination } from '../../geo/distance';
 import type { Coordinates, Position } from '../../geo/types';
 import { SLIP_FAMILIES } from '../../risk/site';
 import type { Colors } from '../../theme/colors';
-import { formatCirclePath, formatPath, projectLine, projectVertices } from './paths';
+import { formatCirclePath, formatLinePath, projectLine, projectVertices } from './paths';
 import { MAP_STYLES } from './styles';
 import type { MapOverlays, MapTrace, Point } from './types';
 import { getKmPerPoint, getViewportBounds, projectCoordinates, type Viewport } from './viewport';
@@ -37,7 +37,7 @@ export function buildLandShape(viewport: Viewport, land: PolygonDataset, colors:
     .getRings(getViewportBounds(viewport))
     .map((ring) => projectVertices(viewport, ring))
     .filter((ring) => ring.length > 3);
-  return { id: 'land', d: formatPath(rings), fill: colors.map.land };
+  return { id: 'land', d: formatLinePath(rings), fill: colors.map.land };
 }
 
 function getGridOffsets(origin: number, spacing: number, length: number): number[] {
@@ -63,7 +63,7 @@ export function buildGridShape(viewport: Viewport, colors: Colors): MapShape {
   ]);
   return {
     id: 'grid',
-    d: formatPath([...meridians, ...parallels]),
+    d: formatLinePath([...meridians, ...parallels]),
     fill: 'none',
     stroke: colors.controlBorder,
     strokeOpacity: 0.2,
@@ -72,7 +72,7 @@ export function buildGridShape(viewport: Viewport, colors: Colors): MapShape {
 }
 
 function formatTraces(traces: ProjectedTrace[]): string {
-  return formatPath(traces.flatMap(({ lines }) => lines));
+  return formatLinePath(traces.flatMap(({ lines }) => lines));
 }
 
 /** One path a slip family keeps the number of native views constant, whatever the trace count. */
@@ -87,7 +87,11 @@ export function buildTraceShapes(traces: ProjectedTrace[], colors: Colors): MapS
   const highlightShapes = traces
     .filter(({ trace }) => trace.isHighlighted)
     .flatMap(({ trace, lines }) => {
-      const line = { d: formatPath(lines), fill: 'none', stroke: colors.faults[trace.slipFamily] };
+      const line = {
+        d: formatLinePath(lines),
+        fill: 'none',
+        stroke: colors.faults[trace.slipFamily],
+      };
       const halo = { strokeWidth: MAP_STYLES.haloWidth, strokeOpacity: MAP_STYLES.haloOpacity };
       return [
         { ...line, ...halo, id: `halo-${trace.id}` },
@@ -108,7 +112,7 @@ export function buildRingShape(
   });
   return {
     id: 'rings',
-    d: formatPath(lines),
+    d: formatLinePath(lines),
     fill: 'none',
     stroke: colors.primary,
     strokeWidth: MAP_STYLES.ringWidth,
@@ -124,7 +128,7 @@ export function buildConnectorShape(
 ): MapShape {
   return {
     id: 'connector',
-    d: connector ? formatPath(projectLine(viewport, connector.map(convertToPosition))) : '',
+    d: connector ? formatLinePath(projectLine(viewport, connector.map(convertToPosition))) : '',
     fill: 'none',
     stroke: colors.text,
     strokeWidth: MAP_STYLES.connectorWidth,

@@ -4,7 +4,7 @@ import { buildCredits, type Credit } from '../credits';
 import type { ReportModel } from '../reportTypes';
 import {
   createRow,
-  createRuled,
+  createTableRow,
   createSecondaryText,
   createStack,
   createText,
@@ -22,7 +22,7 @@ function createCreditRow({ title, source, note, license }: Credit): PdfElement {
         isIsolated: true,
       }),
   ]);
-  return createRuled(
+  return createTableRow(
     createRow([{ width: 170, content: createText(title, 'label') }, details], COLUMN_GAP),
     5,
   );

@@ -16,7 +16,7 @@ import {
   COLORS,
   createPanel,
   createRow,
-  createRuled,
+  createTableRow,
   createSecondaryText,
   createStack,
   createText,
@@ -126,7 +126,7 @@ function createDifferencesSection({ differences }: ComparisonModel): Section {
       createSecondaryText(highest, 'caption'),
       createSecondaryText(lowest, 'caption'),
     ]);
-    return createRuled(createRow([createIconTile(icon, 'PRIMARY'), description], COLUMN_GAP));
+    return createTableRow(createRow([createIconTile(icon, 'PRIMARY'), description], COLUMN_GAP));
   });
   return {
     heading: createHeading(differences.title),
@@ -160,7 +160,7 @@ function createFactorsSection({ buildings, factors }: ComparisonModel, { t }: Tr
       { width: FACTOR_COLUMN_WIDTH, content: factor },
       ...cells.map(({ row }) => createFactorCell(row)),
     ];
-    return createRuled(createRow(columns, COLUMN_GAP));
+    return createTableRow(createRow(columns, COLUMN_GAP));
   });
   return {
     heading: createHeading(factors.title, header),

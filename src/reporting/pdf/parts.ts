@@ -1,3 +1,4 @@
+import { COST_BANDS } from '../../risk/recommendationCatalog';
 import type { Tone } from '../../theme/colors';
 import { REFERRAL_ICONS, type ReportIcon } from '../reportIcons';
 import type { CostBandRow, LabelledValue, ReportNotice } from '../reportTypes';
@@ -6,10 +7,10 @@ import {
   addTopMargin,
   COLORS,
   type Column,
-  createFixed,
+  createFixedHeightElement,
   createPanel,
   createRow,
-  createRuled,
+  createTableRow,
   createSecondaryText,
   createStack,
   createText,
@@ -24,7 +25,6 @@ import type { Section } from './layout/pagination';
 
 const TILE_SIZE = 32;
 const MAX_SINGLE_COLUMN_REASONS = 3;
-const COST_DOT_COUNT = 4;
 export const COLUMN_GAP = 12;
 
 /** `npm run icons:build` adds the outline of a new report icon. */
@@ -34,7 +34,7 @@ function createIcon(icon: ReportIcon, size: number, color: string): Column {
   const svg = html`<svg width="${size}" height="${size}" viewBox="0 0 24 24">
     <path d="${ICON_OUTLINES[icon]}" fill="${color}" />
   </svg>`;
-  return { width: size, content: createFixed(svg, size) };
+  return { width: size, content: createFixedHeightElement(svg, size) };
 }
 
 export function createIconTile(icon: ReportIcon, tone: Tone): Column {
@@ -43,7 +43,7 @@ export function createIconTile(icon: ReportIcon, tone: Tone): Column {
     <rect x="-8" y="-8" width="40" height="40" rx="12" fill="${tint}" />
     <path d="${ICON_OUTLINES[icon]}" fill="${text}" />
   </svg>`;
-  return { width: TILE_SIZE, content: createFixed(svg, TILE_SIZE) };
+  return { width: TILE_SIZE, content: createFixedHeightElement(svg, TILE_SIZE) };
 }
 
 export function createPill(label: string, tone: Tone, variant: TextVariant): PdfElement {
@@ -64,16 +64,22 @@ export function createBar(percent: number, tone: Tone): PdfElement {
   const shape = 'height:6px;border-radius:3px';
   const trackStyle = `${shape};background:${COLORS.border}`;
   const fillStyle = `${shape};width:${percent}%;background:${COLORS.tones[tone].fill}`;
-  return createFixed(html`<div style="${trackStyle}"><div style="${fillStyle}"></div></div>`, 6);
+  return createFixedHeightElement(
+    html`<div style="${trackStyle}"><div style="${fillStyle}"></div></div>`,
+    6,
+  );
 }
 
 export function createCost({ level, label }: CostBandRow): PdfElement {
-  const dots = Array.from({ length: COST_DOT_COUNT }, (_, index) => {
+  const dots = COST_BANDS.map((_, index) => {
     const style = `width:7px;height:7px;border-radius:4px;border:1px solid ${COLORS.secondaryText};background:${index < level ? COLORS.text : 'none'}`;
     return html`<div style="${style}"></div>`;
   });
   const meter = html`<div style="display:flex;gap:2px;padding-top:5px">${dots}</div>`;
-  return createRow([{ width: 34, content: createFixed(meter, 16) }, createText(label, 'label')], 6);
+  return createRow(
+    [{ width: 34, content: createFixedHeightElement(meter, 16) }, createText(label, 'label')],
+    6,
+  );
 }
 
 export function createBullet(
@@ -129,7 +135,7 @@ export function createHeading(title: string, tableHeader?: PdfElement): PdfEleme
 }
 
 export function createTableHeader(columns: Column[]): PdfElement {
-  return createRuled(createRow(columns, COLUMN_GAP), 5, COLORS.controlBorder);
+  return createTableRow(createRow(columns, COLUMN_GAP), 5, COLORS.controlBorder);
 }
 
 export function createColumnLabel(label: string, options?: TextOptions): PdfElement {

@@ -52,7 +52,7 @@ export async function sharePdf(request: PdfRequest, services: Services): Promise
       translator.units,
       datasetAssets.version,
     ],
-    fileName: getPdfFileName(title, isoDate),
+    fileName: getPdfFileName(title, isoDate, translator),
   };
   const fileUri = await getOrCreatePdf(files, cacheKey, async () =>
     pdfRenderer.render(await renderHtml()),

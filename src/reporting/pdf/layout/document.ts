@@ -3,7 +3,7 @@ import type { Translator } from '../../../i18n/translator';
 import { renderDrawing } from './drawingSvg';
 import {
   COLORS,
-  createFixed,
+  createFixedHeightElement,
   createRow,
   createSecondaryText,
   createText,
@@ -11,8 +11,6 @@ import {
 } from './elements';
 import { type Html, html } from './html';
 import { paginateSections, type Section } from './pagination';
-
-export const APP_NAME = 'Basalt';
 
 // A4 is 793.7 by 1122.5 CSS pixels. iOS scales the document's width to the paper's, and a section
 // as tall as the paper would then spill onto a blank sheet.
@@ -64,12 +62,12 @@ export interface DocumentContent {
   sections: Section[];
 }
 
-function createHeader(label: string): PdfElement {
+function createHeader(label: string, { t }: Translator): PdfElement {
   const logo = renderDrawing(createLogoDrawing(), { width: LOGO_SIZE, height: LOGO_SIZE });
   return createRow(
     [
-      { width: LOGO_SIZE, content: createFixed(logo, LOGO_SIZE) },
-      { width: 60, content: createText(APP_NAME, 'lead') },
+      { width: LOGO_SIZE, content: createFixedHeightElement(logo, LOGO_SIZE) },
+      { width: 60, content: createText(t('common.appName'), 'lead') },
       createSecondaryText(label, 'caption', { align: 'end', isIsolated: true }),
     ],
     8,
@@ -93,7 +91,8 @@ export function renderDocument(content: DocumentContent, translator: Translator)
   const sectionPages = paginateSections(content.sections, CONTENT_WIDTH, CONTENT_HEIGHT);
   const pages = content.cover ? [content.cover, ...sectionPages] : sectionPages;
   const renderPage = (page: PdfElement, index: number): Html => {
-    const header = createHeader(index === 0 ? translator.t('pdf.reportTitle') : content.title);
+    const label = index === 0 ? translator.t('pdf.reportTitle') : content.title;
+    const header = createHeader(label, translator);
     const footer = createFooter(index + 1, pages.length, translator);
     return html`<section>
       <header>${header(CONTENT_WIDTH).markup}</header>

@@ -64,7 +64,7 @@ export function getTextWidth(text: string, variant: TextVariant): number {
 }
 
 /** For graphics, whose height does not depend on a font. */
-export function createFixed(markup: Html, height: number): PdfElement {
+export function createFixedHeightElement(markup: Html, height: number): PdfElement {
   return () => ({ markup: html`<div style="height:${height}px">${markup}</div>`, height });
 }
 
@@ -161,7 +161,11 @@ export function createPanel(content: PdfElement, options: PanelOptions = {}): Pd
 }
 
 /** A table row, with a rule under it. */
-export function createRuled(content: PdfElement, paddingY = 7, color = COLORS.border): PdfElement {
+export function createTableRow(
+  content: PdfElement,
+  paddingY = 7,
+  color = COLORS.border,
+): PdfElement {
   const style = `padding:${paddingY}px 0;border-bottom:1px solid ${color}`;
   return (width) => {
     const { markup, height } = content(width);

@@ -1,4 +1,4 @@
-/** Markup that is already escaped. Only `html` creates it, so user text cannot pass for it. */
+/** Markup that is already escaped. Only `html` creates it, so user text is never treated as markup. */
 class Markup {
   constructor(private readonly source: string) {}
 

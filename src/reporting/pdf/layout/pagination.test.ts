@@ -1,4 +1,4 @@
-import { createFixed } from './elements';
+import { createFixedHeightElement } from './elements';
 import { html } from './html';
 import { paginateSections, type Section } from './pagination';
 
@@ -7,8 +7,10 @@ const PAGE_HEIGHT = 1000;
 
 function createSection(name: string, blockHeights: number[]): Section {
   return {
-    heading: createFixed(html`[${name}]`, 30),
-    blocks: blockHeights.map((height, index) => createFixed(html`[${name}${index}]`, height)),
+    heading: createFixedHeightElement(html`[${name}]`, 30),
+    blocks: blockHeights.map((height, index) =>
+      createFixedHeightElement(html`[${name}${index}]`, height),
+    ),
   };
 }
 

@@ -21,7 +21,7 @@ interface Plan {
 }
 
 const SECTION_GAP = 26;
-/** Splitting a section is as bad as leaving 40% of a page empty. */
+/** Equals the cost of a page with a `slackRatio` of 0.4. */
 const SPLIT_COST = 0.4 ** 2;
 const PAGE_COST = 0.3;
 /** The last page may be this empty at no cost. */

@@ -5,7 +5,7 @@ import {
   COLORS,
   createPanel,
   createRow,
-  createRuled,
+  createTableRow,
   createSecondaryText,
   createStack,
   createText,
@@ -37,7 +37,7 @@ export function createActionRow({ icon, tone, title, body, cost, actor }: Action
     createSecondaryText(body, 'caption'),
   ]);
   const effort = createStack([createCost(cost), createSecondaryText(actor, 'caption')], 1);
-  return createRuled(
+  return createTableRow(
     createRow(
       [createIconTile(icon, tone), description, { width: COST_COLUMN_WIDTH, content: effort }],
       COLUMN_GAP,
@@ -70,7 +70,7 @@ export function createQuestionsSection({ t, formatNumber }: Translator): Section
   const rows = QUESTION_KEYS.map((key, index) => {
     const number = createText(formatNumber(index + 1), 'strong', { color: COLORS.primary });
     const question = createText(t(`pdf.question.${key}`), 'body');
-    return createRuled(createRow([{ width: 12, content: number }, question], COLUMN_GAP));
+    return createTableRow(createRow([{ width: 12, content: number }, question], COLUMN_GAP));
   });
   return createShortSection(t('pdf.questionsTitle'), rows);
 }

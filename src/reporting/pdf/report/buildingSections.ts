@@ -4,7 +4,7 @@ import {
   addTopMargin,
   type Column,
   createRow,
-  createRuled,
+  createTableRow,
   createSecondaryText,
   createStack,
   createText,
@@ -61,7 +61,7 @@ function createFactorRow(row: FactorRow): PdfElement {
     ),
     createText(row.weightText, 'body', { align: 'end' }),
   );
-  return createRuled(createRow(columns, COLUMN_GAP));
+  return createTableRow(createRow(columns, COLUMN_GAP));
 }
 
 export function createFactorsSection({ factors, score }: ReportModel, { t }: Translator): Section {
@@ -94,7 +94,7 @@ function createAnswerRows({ label, value, isAssumed }: AnswerRow): PdfElement[] 
       COLUMN_GAP,
       isAssumed ? 'center' : 'stretch',
     );
-    return index === lines.length - 1 ? createRuled(row, 5) : addTopMargin(row, 5);
+    return index === lines.length - 1 ? createTableRow(row, 5) : addTopMargin(row, 5);
   });
 }
 

@@ -9,7 +9,7 @@ import type {
 import {
   addTopMargin,
   COLORS,
-  createFixed,
+  createFixedHeightElement,
   createRow,
   createSecondaryText,
   createStack,
@@ -70,7 +70,7 @@ function createYearMarker({ markerLabel, markerRatio }: CodeTimeline): PdfElemen
     const tipStyle = `margin-inline-start:${tipOffset - 1}px;width:2px;height:8px;background:${COLORS.text}`;
     const markup = html`<div style="${labelStyle}">${label(labelWidth).markup}</div>
       <div style="${tipStyle}"></div>`;
-    return createFixed(markup, MARKER_HEIGHT)(width);
+    return createFixedHeightElement(markup, MARKER_HEIGHT)(width);
   };
 }
 
@@ -84,7 +84,10 @@ function createTimeline(timeline: CodeTimeline): PdfElement {
         : createSecondaryText(label, 'caption'),
       createSecondaryText(years, 'caption'),
     ]);
-    return createStack([createFixed(html`<div style="${barStyle}"></div>`, 10), caption], 4);
+    return createStack(
+      [createFixedHeightElement(html`<div style="${barStyle}"></div>`, 10), caption],
+      4,
+    );
   });
   return createStack([createYearMarker(timeline), createRow(periods, 4)]);
 }

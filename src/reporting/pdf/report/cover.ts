@@ -10,7 +10,7 @@ import { CONTENT_HEIGHT, CONTENT_WIDTH } from '../layout/document';
 import { renderDrawing } from '../layout/drawingSvg';
 import {
   COLORS,
-  createFixed,
+  createFixedHeightElement,
   createRow,
   createSecondaryText,
   createStack,
@@ -56,7 +56,7 @@ function createScore(score: ScoreSection, { formatNumber }: Translator): PdfElem
   </p>`;
   return createStack([
     createText(score.title, 'lead'),
-    createFixed(numerals, SCORE_HEIGHT),
+    createFixedHeightElement(numerals, SCORE_HEIGHT),
     createPill(score.bandLabel, score.band, 'lead'),
   ]);
 }
@@ -104,7 +104,7 @@ function createBandScale(score: ScoreSection, { t }: Translator): PdfElement {
     ${segments}
     <div style="${markerStyle}"></div>
   </div>`;
-  return createStack([createFixed(track, 22), createRow(labels, 4)], 2);
+  return createStack([createFixedHeightElement(track, 22), createRow(labels, 4)], 2);
 }
 
 function createSummary({ summary, bandMeaning, cautions }: ScoreSection): PdfElement {
@@ -137,7 +137,7 @@ function createFirstActions(title: string, actions: ActionRow[]): PdfElement {
   return createStack([createHeading(title), ...actions.map(createActionRow)]);
 }
 
-/** A page that stands alone. The drawing shrinks, then referral reasons move on, until it fits. */
+/** Fits one page by reducing the spacing, then by moving reasons to `remainingReasons`. */
 export function createCover(
   model: ReportModel,
   input: BuildingInput,

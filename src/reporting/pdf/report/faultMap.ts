@@ -11,7 +11,7 @@ import { SLIP_FAMILIES, type SlipFamily } from '../../../risk/site';
 import { CONTENT_WIDTH } from '../layout/document';
 import {
   COLORS,
-  createFixed,
+  createFixedHeightElement,
   createGrid,
   createRow,
   createStack,
@@ -109,7 +109,10 @@ function renderMap({ backgroundColor, shapes, ringLabels, pins, scaleBar }: MapG
 
 function createLegendItem(symbol: Html, label: string): PdfElement {
   const svg = html`<svg width="32" height="16">${symbol}</svg>`;
-  return createRow([{ width: 32, content: createFixed(svg, 16) }, createText(label, 'caption')], 6);
+  return createRow(
+    [{ width: 32, content: createFixedHeightElement(svg, 16) }, createText(label, 'caption')],
+    6,
+  );
 }
 
 function createLegend({ traces }: MapGeometry, { t }: Translator): PdfElement {
@@ -156,7 +159,10 @@ export function createFaultMap(
     translator,
   });
   return createStack(
-    [createFixed(renderMap(geometry), MAP_SIZE.height), createLegend(geometry, translator)],
+    [
+      createFixedHeightElement(renderMap(geometry), MAP_SIZE.height),
+      createLegend(geometry, translator),
+    ],
     8,
   );
 }

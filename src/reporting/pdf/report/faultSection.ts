@@ -7,7 +7,7 @@ import { buildFaultSection } from '../../siteSections';
 import {
   addTopMargin,
   createRow,
-  createRuled,
+  createTableRow,
   createSecondaryText,
   createStack,
   createText,
@@ -50,7 +50,7 @@ function createFaultRow(
     },
     { width: 96, content: createText(distance ?? '', variant, { align: 'end' }) },
   ];
-  return createRuled(createRow(columns, COLUMN_GAP, 'center'), 5);
+  return createTableRow(createRow(columns, COLUMN_GAP, 'center'), 5);
 }
 
 export function createFaultSection(
