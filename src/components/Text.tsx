@@ -33,6 +33,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={metrics.maxScale}
+      lineBreakStrategyIOS="hangul-word"
       {...nativeProps}
       style={[
         isCentered ? styles.centered : styles.start,

@@ -5,6 +5,9 @@ import type { BuildingLocation } from '../risk/building';
 import { useServices } from './ServicesContext';
 import type { Unsubscribe } from './types';
 
+/** How long a screen waits for a good fix before it offers another way forward. */
+export const FIX_TIMEOUT_MS = 20_000;
+
 export type DeviceLocationState =
   /** The permission is being read, or the system's prompt is open. */
   | { status: 'checking' }

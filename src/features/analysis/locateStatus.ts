@@ -2,8 +2,6 @@ import type { BuildingLocation } from '../../risk/building';
 import type { DeviceLocationState } from '../../services/useDeviceLocation';
 
 export const REQUIRED_ACCURACY_M = 50;
-/** After this time, a fix of any accuracy is accepted with a warning. */
-export const FIX_TIMEOUT_MS = 20_000;
 
 export type LocateStatus =
   | { kind: 'checking' | 'undetermined' | 'disabled' | 'failed' }

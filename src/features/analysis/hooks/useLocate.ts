@@ -4,10 +4,10 @@ import { useMemo, useState } from 'react';
 import type { Coordinates } from '../../../geo/types';
 import type { MapCamera, MapOverlays } from '../../../graphics/map/types';
 import type { BuildingLocation } from '../../../risk/building';
-import { useDeviceLocation } from '../../../services/useDeviceLocation';
+import { FIX_TIMEOUT_MS, useDeviceLocation } from '../../../services/useDeviceLocation';
 import { useTimeout } from '../../../services/useTimeout';
 import type { RecoveryAction } from '../locatePresentation';
-import { FIX_TIMEOUT_MS, getGpsStatus, type LocateStatus } from '../locateStatus';
+import { getGpsStatus, type LocateStatus } from '../locateStatus';
 import { useLocateCamera } from './useLocateCamera';
 
 interface Locate {

@@ -41,6 +41,11 @@ export function BuildingCard({
     referral && t(`terms.referral.${referral.level}`),
     date,
   ];
+  const referralMark = referral && (
+    <View style={styles.referral}>
+      <ReferralMark level={referral.level} />
+    </View>
+  );
 
   return (
     <Touchable
@@ -71,13 +76,10 @@ export function BuildingCard({
         <Text variant="caption" isSecondary>
           {getCountryName(building.countryCode)} · {date}
         </Text>
-        {referral && (
-          <View style={styles.referral}>
-            <ReferralMark level={referral.level} />
-          </View>
-        )}
+        {!isNarrow && referralMark}
       </View>
       <RiskBadge score={score} band={band} />
+      {isNarrow && referralMark}
     </Touchable>
   );
 }
@@ -85,8 +87,9 @@ export function BuildingCard({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
     padding: 12,
     borderWidth: 2,
     borderRadius: BUILDING_CARD_RADIUS,
@@ -94,5 +97,5 @@ const styles = StyleSheet.create({
   cornerMark: { position: 'absolute', top: 6, start: 6, borderRadius: 6 },
   disabled: { opacity: 0.55 },
   details: { flex: 1 },
-  referral: { marginTop: 6 },
+  referral: { width: '100%', marginTop: 6 },
 });

@@ -23,22 +23,24 @@ export function BeyondScoreCard({ title, buildings }: BeyondScoreCardProps): Rea
       {buildings.map(({ letter, report: { name, referral, score } }, index) => (
         <Fragment key={letter}>
           {index > 0 && <Divider />}
-          <View style={styles.row}>
-            <LetterBadge letter={letter} />
-            <View style={styles.content}>
-              <Text variant="rowTitle">{name}</Text>
-              {referral.level ? (
-                <Disclosure
-                  label={t(`terms.referral.${referral.level}`)}
-                  summary={<ReferralMark level={referral.level} />}
-                >
-                  <Captions lines={referral.reasons} />
-                </Disclosure>
-              ) : (
-                <Captions lines={[referral.body]} />
-              )}
-              <Captions lines={score.cautions} />
+          <View style={styles.building}>
+            <View style={styles.heading}>
+              <LetterBadge letter={letter} />
+              <Text variant="rowTitle" style={styles.name}>
+                {name}
+              </Text>
             </View>
+            {referral.level ? (
+              <Disclosure
+                label={t(`terms.referral.${referral.level}`)}
+                summary={<ReferralMark level={referral.level} />}
+              >
+                <Captions lines={referral.reasons} />
+              </Disclosure>
+            ) : (
+              <Captions lines={[referral.body]} />
+            )}
+            <Captions lines={score.cautions} />
           </View>
         </Fragment>
       ))}
@@ -55,6 +57,7 @@ function Captions({ lines }: { lines: string[] }): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
-  content: { flex: 1, gap: 4 },
+  building: { gap: 4 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  name: { flex: 1 },
 });

@@ -1,9 +1,12 @@
 import type { BuildingLocation } from '../../../risk/building';
-import { type DeviceLocation, useDeviceLocation } from '../../../services/useDeviceLocation';
+import {
+  type DeviceLocation,
+  FIX_TIMEOUT_MS,
+  useDeviceLocation,
+} from '../../../services/useDeviceLocation';
 import { useTimeout } from '../../../services/useTimeout';
 import { useStablePosition } from './useStablePosition';
 
-const FIX_TIMEOUT_MS = 20_000;
 /** Distances are shown to 0.1 km, so smaller movements need no new fault search. */
 const POSITION_TOLERANCE_KM = 0.05;
 

@@ -10,6 +10,9 @@ import type { License } from '../../../reporting/credits';
 import { MIN_TARGET_SIZE } from '../../../theme/layout';
 import { useColors } from '../../../theme/useColors';
 
+/** Lets a long DOI wrap at its slash. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 interface CreditRowProps {
   title: string;
   source: string;
@@ -23,7 +26,9 @@ export function CreditRow({ title, source, note, license }: CreditRowProps): Rea
   return (
     <View style={styles.row}>
       <Text variant="rowTitle">{title}</Text>
-      <Text maxFontSizeMultiplier={1.5}>{isolateLtrText(source)}</Text>
+      <Text maxFontSizeMultiplier={1.5}>
+        {isolateLtrText(source.replaceAll('/', `/${ZERO_WIDTH_SPACE}`))}
+      </Text>
       {note !== undefined && (
         <Text variant="caption" isSecondary>
           {note}
