@@ -109,7 +109,7 @@ describe('restore', () => {
     const editedText = createBackupText([HOUSE]).replace(/"score":\d+/, '"score":1');
     await chooseBackup(await renderApp(), editedText);
 
-    expect(await screen.findByText(/1 building in this file is damaged/)).toBeOnTheScreen();
+    expect(await screen.findByText(/1 building in this file is corrupt/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
   });
 
