@@ -12,7 +12,8 @@ const WORKBENCH_CSS = `
     overflow: auto; background: ${background}; color: ${text}; font: 14px system-ui, sans-serif; }
   iframe { width: 100%; height: 100dvh; border: 0; }
   @media (min-width: 520px) {
-    iframe { width: 390px; height: min(844px, 100dvh - 48px); border: 10px solid ${text}; border-radius: 52px; }
+    iframe { width: 390px; height: min(844px, 100dvh - 48px); border: 10px solid ${text}; border-radius: 52px;
+      background: ${text}; }
   }
   aside { width: 290px; align-self: center; }
   h1 { margin: 0 0 12px; font-size: 20px; }
