@@ -12,7 +12,8 @@ interface SettingsUpdate {
   errorMessage: string | null;
 }
 
-export function useSettingsUpdate(): SettingsUpdate {
+/** `onSaved` is called after each successful write. */
+export function useSettingsUpdate(onSaved?: () => void): SettingsUpdate {
   const dispatch = useAppDispatch();
   const translator = useTranslator();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -21,6 +22,7 @@ export function useSettingsUpdate(): SettingsUpdate {
     setErrorMessage(null);
     try {
       await dispatch(updateSettings(changes));
+      onSaved?.();
     } catch (error) {
       setErrorMessage(getErrorMessage(error, translator));
     }
