@@ -5,6 +5,7 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import type { RiskBand } from '../risk/assessment';
 import { RADII } from '../theme/layout';
 import { useColors } from '../theme/useColors';
+import { describeScore } from './scoreLabel';
 import { Text } from './Text';
 
 interface RiskBadgeProps {
@@ -15,19 +16,18 @@ interface RiskBadgeProps {
 export function RiskBadge({ score, band }: RiskBadgeProps): ReactElement {
   const { t } = useTranslator();
   const { text, tint } = useColors().tones[band];
-  const bandLabel = t(`terms.band.${band}`);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('common.scoreSummary', { score, band: bandLabel })}
+      aria-label={describeScore(score, band, t)}
       style={[styles.badge, { backgroundColor: tint }]}
     >
       <Text variant="numeral" color={text} isCentered>
         {score}
       </Text>
       <Text variant="caption" weight="600" color={text} isCentered maxFontSizeMultiplier={1.3}>
-        {bandLabel}
+        {t(`terms.band.${band}`)}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { RISK_BANDS, type RiskBand } from '../risk/assessment';
 import { useColors } from '../theme/useColors';
+import { describeScore } from './scoreLabel';
 import { Text } from './Text';
 
 const MARKER_SIZE = 24;
@@ -19,12 +20,7 @@ export function ScoreBar({ score, band }: ScoreBarProps): ReactElement {
   const { t } = useTranslator();
   const colors = useColors();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('common.scoreSummary', { score, band: t(`terms.band.${band}`) })}
-      style={styles.bar}
-    >
+    <View accessible role="img" aria-label={describeScore(score, band, t)} style={styles.bar}>
       {RISK_BANDS.map((segmentBand) => {
         const isCurrent = segmentBand === band;
         const { fill, tint, text } = colors.tones[segmentBand];

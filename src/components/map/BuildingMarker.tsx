@@ -7,6 +7,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { MIN_TARGET_SIZE, RADII } from '../../theme/layout';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../Icon';
+import { describeRisk } from '../scoreLabel';
 import { Text } from '../Text';
 
 type BuildingMarkerProps = Pick<PinMarker, 'pin' | 'coveredCount'>;
@@ -20,8 +21,7 @@ export function describeBuildingMarker(
 ): string {
   return [
     pin.name,
-    t('common.scoreSummary', { score: pin.score, band: t(`terms.band.${pin.band}`) }),
-    pin.referralLevel && t(`terms.referral.${pin.referralLevel}`),
+    ...describeRisk(pin.score, pin.band, pin.referralLevel, t),
     coveredCount > 0 && t('map.coveredBuildings', { count: coveredCount }),
   ]
     .filter(Boolean)

@@ -5,6 +5,7 @@ import { BuildingThumbnail } from '../../../components/BuildingThumbnail';
 import { ReferralMark } from '../../../components/ReferralMark';
 import { RiskBadge } from '../../../components/RiskBadge';
 import { SelectionMark } from '../../../components/SelectionMark';
+import { describeRisk } from '../../../components/scoreLabel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsNarrow } from '../../../components/useIsNarrow';
@@ -35,12 +36,7 @@ export function BuildingCard({
   const { score, band, referral, createdAt } = latestAssessment;
   const floors = t('common.floorCount', { count: building.floors });
   const date = formatDate(createdAt);
-  const spokenParts = [
-    building.name,
-    t('common.scoreSummary', { score, band: t(`terms.band.${band}`) }),
-    referral && t(`terms.referral.${referral.level}`),
-    date,
-  ];
+  const spokenParts = [building.name, ...describeRisk(score, band, referral?.level, t), date];
   const referralMark = referral && (
     <View style={styles.referral}>
       <ReferralMark level={referral.level} />
@@ -51,7 +47,7 @@ export function BuildingCard({
     <Touchable
       {...touchableProps}
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={spokenParts.join(', ')}
       aria-checked={isSelected}
       disabled={isDisabled}
       style={[

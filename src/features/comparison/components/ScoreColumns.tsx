@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BuildingThumbnail } from '../../../components/BuildingThumbnail';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { describeRisk } from '../../../components/scoreLabel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTranslator } from '../../../i18n/TranslatorContext';
@@ -38,14 +39,10 @@ function ScoreColumn({
   const colors = useColors();
   const { name, score, referral } = report;
   const { text, tint } = colors.tones[score.band];
-  const spokenParts = [
-    name,
-    t('common.scoreSummary', { score: score.value, band: score.bandLabel }),
-    referral.level && t(`terms.referral.${referral.level}`),
-  ];
+  const spokenParts = [name, ...describeRisk(score.value, score.band, referral.level, t)];
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={spokenParts.join(', ')}
       accessibilityHint={t('comparison.openReport', { name })}
       onPress={() => navigation.navigate('Report', { buildingId: assessment.buildingId })}
       style={styles.column}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../../components/Pill';
 import { ReferralMark } from '../../../components/ReferralMark';
 import { RiskBadge } from '../../../components/RiskBadge';
+import { describeRisk } from '../../../components/scoreLabel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTranslator } from '../../../i18n/TranslatorContext';
@@ -36,8 +37,7 @@ export function HistoryItem({
   const spokenParts = [
     date,
     isLatest && t('history.latest'),
-    t('common.scoreSummary', { score, band: t(`terms.band.${band}`) }),
-    referral && t(`terms.referral.${referral.level}`),
+    ...describeRisk(score, band, referral?.level, t),
     scoreChange,
     ...changes,
   ];
